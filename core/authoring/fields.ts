@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+/** The stable identifier that authors give an item, such as "a6-b-014". */
+export const contentKeySchema = z
+  .string()
+  .max(80)
+  .regex(/^[a-z0-9][a-z0-9._-]*$/, 'Use lowercase letters, digits and hyphens.');
+
+export const focusAreaCodeSchema = z.string().regex(/^A[1-8]\.[A-Z]$/, 'Use a code such as A5.C.');
+
+export const difficultySchema = z.int().min(1).max(5);
