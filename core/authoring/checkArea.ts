@@ -15,7 +15,9 @@ function checkItems({ questions, flashcards, scenarios, drawings }: AreaContent)
   const questionsById = indexBy(questions, ({ id }) => id);
   return [
     ...questions.flatMap((question) => describeProblems(question.id, checkQuestion(question))),
-    ...flashcards.flatMap((card) => describeProblems(card.id, checkFlashcard(card, questionsById.get(card.quizQuestionId)))),
+    ...flashcards.flatMap((card) =>
+      describeProblems(card.id, checkFlashcard(card, questionsById.get(card.quizQuestionId))),
+    ),
     ...scenarios.flatMap((scenario) => describeProblems(scenario.id, checkScenario(scenario))),
     ...drawings.flatMap(({ id, svg }) => describeProblems(id, checkDrawing(svg))),
   ];
@@ -28,7 +30,9 @@ function checkIdentifiers({ area, questions, flashcards, scenarios }: AreaConten
     ...[...groupBy(items, ({ id }) => id)]
       .filter(([, group]) => group.length > 1)
       .map(([id]) => `${id}: The id is used more than once.`),
-    ...items.filter(({ id }) => !id.startsWith(idPrefix)).map(({ id }) => `${id}: The id must start with "${idPrefix}".`),
+    ...items
+      .filter(({ id }) => !id.startsWith(idPrefix))
+      .map(({ id }) => `${id}: The id must start with "${idPrefix}".`),
     ...items
       .filter(({ focusArea }) => !area.focusAreas.some(({ code }) => code === focusArea))
       .map(({ id, focusArea }) => `${id}: ${focusArea} is not a focus area of ${area.code}.`),
@@ -38,7 +42,10 @@ function checkIdentifiers({ area, questions, flashcards, scenarios }: AreaConten
 function checkBlueprint({ area, questions }: AreaContent): string[] {
   const messages = area.focusAreas.flatMap(({ code, topics }) =>
     topics
-      .filter((topic) => !questions.some((question) => question.focusArea === code && question.topic === topic))
+      .filter(
+        (topic) =>
+          !questions.some((question) => question.focusArea === code && question.topic === topic),
+      )
       .map((topic) => `${code}: No question covers "${topic}".`),
   );
   if (sumBy(area.focusAreas, ({ questionCount }) => questionCount) !== area.fullTestLength) {
@@ -48,20 +55,28 @@ function checkBlueprint({ area, questions }: AreaContent): string[] {
 }
 
 function checkDrawingUsage({ questions, scenarios, drawings }: AreaContent): string[] {
-  const usedIds = [...questions, ...scenarios.flatMap(({ steps }) => steps)].flatMap(({ figure }) =>
-    figure?.kind === 'drawing' ? [figure.drawingId] : [],
+  const usedIds = [...questions, ...scenarios.flatMap(({ steps }) => steps)].flatMap(
+    ({ figure }) => (figure?.kind === 'drawing' ? [figure.drawingId] : []),
   );
   const existingIds = drawings.map(({ id }) => id);
   return [
-    ...usedIds.filter((id) => !existingIds.includes(id)).map((id) => `${id}: The drawing does not exist.`),
-    ...existingIds.filter((id) => !usedIds.includes(id)).map((id) => `${id}: The drawing is not used.`),
+    ...usedIds
+      .filter((id) => !existingIds.includes(id))
+      .map((id) => `${id}: The drawing does not exist.`),
+    ...existingIds
+      .filter((id) => !usedIds.includes(id))
+      .map((id) => `${id}: The drawing is not used.`),
   ];
 }
 
 function checkRepeats({ questions }: AreaContent): string[] {
   return [
-    ...findNearDuplicateStems(questions).map((ids) => `${ids.join(', ')}: The stems are nearly the same.`),
-    ...findReusedExplanations(questions).map((ids) => `${ids.join(', ')}: A note or explanation is reused.`),
+    ...findNearDuplicateStems(questions).map(
+      (ids) => `${ids.join(', ')}: The stems are nearly the same.`,
+    ),
+    ...findReusedExplanations(questions).map(
+      (ids) => `${ids.join(', ')}: A note or explanation is reused.`,
+    ),
   ];
 }
 

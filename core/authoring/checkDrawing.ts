@@ -6,11 +6,15 @@ export const MAX_DRAWING_LENGTH = 30_000;
 const MAX_NESTING_DEPTH = 12;
 
 // Allow-lists exclude scripts, styles, event handlers and every form of link.
-const ALLOWED_ELEMENTS = new Set('svg g path line polyline polygon rect circle ellipse text tspan'.split(' '));
+const ALLOWED_ELEMENTS = new Set(
+  'svg g path line polyline polygon rect circle ellipse text tspan'.split(' '),
+);
 const ALLOWED_ATTRIBUTES = new Set(
   `xmlns viewBox d x y x1 y1 x2 y2 cx cy r rx ry dx dy width height points transform
    fill fill-rule fill-opacity opacity stroke stroke-width stroke-opacity stroke-linecap
-   stroke-linejoin stroke-dasharray stroke-dashoffset font-size font-weight text-anchor`.split(/\s+/),
+   stroke-linejoin stroke-dasharray stroke-dashoffset font-size font-weight text-anchor`.split(
+    /\s+/,
+  ),
 );
 const ALLOWED_COLORS = new Set<string>(['none', ...Object.values(DRAWING_PALETTE)]);
 
@@ -37,15 +41,22 @@ function listNodeErrors(node: Node, depth: number): string[] {
 }
 
 function listDrawingErrors(svg: string): string[] {
-  if (svg.length > MAX_DRAWING_LENGTH) return [`A drawing can have at most ${MAX_DRAWING_LENGTH} characters.`];
+  if (svg.length > MAX_DRAWING_LENGTH)
+    return [`A drawing can have at most ${MAX_DRAWING_LENGTH} characters.`];
   let document;
   try {
-    document = new DOMParser({ onError: onWarningStopParsing }).parseFromString(svg, 'image/svg+xml');
+    document = new DOMParser({ onError: onWarningStopParsing }).parseFromString(
+      svg,
+      'image/svg+xml',
+    );
   } catch {
     return ['This is not a well-formed SVG file.'];
   }
   const root = document.documentElement;
-  if (root?.nodeName !== 'svg' || !/^0 0 [1-9]\d* [1-9]\d*$/.test(root.getAttribute('viewBox') ?? '')) {
+  if (
+    root?.nodeName !== 'svg' ||
+    !/^0 0 [1-9]\d* [1-9]\d*$/.test(root.getAttribute('viewBox') ?? '')
+  ) {
     return ['The drawing must be an svg element with a viewBox such as "0 0 320 200".'];
   }
   return Array.from(document.childNodes).flatMap((node) => listNodeErrors(node, 0));

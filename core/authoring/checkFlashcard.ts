@@ -16,8 +16,10 @@ function checkExplanationLength({ explanation }: AuthoredFlashcard): ContentProb
 }
 
 function checkQuiz(flashcard: AuthoredFlashcard, quiz: QuizQuestion | undefined): ContentProblem[] {
-  if (!quiz) return [createError('quizQuestionId', `There is no question ${flashcard.quizQuestionId}.`)];
-  if (quiz.pool !== 'card') return [createError('quizQuestionId', 'The quiz question must be in the card pool.')];
+  if (!quiz)
+    return [createError('quizQuestionId', `There is no question ${flashcard.quizQuestionId}.`)];
+  if (quiz.pool !== 'card')
+    return [createError('quizQuestionId', 'The quiz question must be in the card pool.')];
   if (quiz.focusArea !== flashcard.focusArea) {
     return [createError('quizQuestionId', "The quiz question must be in the card's focus area.")];
   }
@@ -25,6 +27,9 @@ function checkQuiz(flashcard: AuthoredFlashcard, quiz: QuizQuestion | undefined)
 }
 
 /** `quiz` is the question that `flashcard.quizQuestionId` references, if it exists. */
-export function checkFlashcard(flashcard: AuthoredFlashcard, quiz: QuizQuestion | undefined): ContentProblem[] {
+export function checkFlashcard(
+  flashcard: AuthoredFlashcard,
+  quiz: QuizQuestion | undefined,
+): ContentProblem[] {
   return [...checkExplanationLength(flashcard), ...checkQuiz(flashcard, quiz)];
 }

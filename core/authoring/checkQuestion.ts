@@ -1,4 +1,8 @@
-import { OPTION_LETTERS, parseTechnicianStem, TECHNICIAN_OPTIONS } from '../rules/questionFormat.ts';
+import {
+  OPTION_LETTERS,
+  parseTechnicianStem,
+  TECHNICIAN_OPTIONS,
+} from '../rules/questionFormat.ts';
 import { createError, createWarning, hasDuplicates, type ContentProblem } from './problems.ts';
 import type { AuthoredQuestion } from './questionSchema.ts';
 
@@ -10,7 +14,12 @@ function checkDistinctOptions({ options }: AuthoredQuestion): ContentProblem[] {
 
 function checkCatchAllOptions({ options }: AuthoredQuestion): ContentProblem[] {
   return options.some((option) => /\b(all|none) of (the above|these)\b/i.test(option))
-    ? [createError('options', 'Replace "all of the above" or "none of the above" with a real option.')]
+    ? [
+        createError(
+          'options',
+          'Replace "all of the above" or "none of the above" with a real option.',
+        ),
+      ]
     : [];
 }
 
@@ -21,7 +30,9 @@ function checkNumericOrder({ options }: AuthoredQuestion): ContentProblem[] {
 
   const values = matches.map((match) => Number(match?.[1]?.replaceAll(',', '').replace('−', '-')));
   const ascending = [...values].sort((left, right) => left - right);
-  const isOrdered = [ascending, [...ascending].reverse()].some((order) => order.join() === values.join());
+  const isOrdered = [ascending, [...ascending].reverse()].some(
+    (order) => order.join() === values.join(),
+  );
   return isOrdered ? [] : [createWarning('options', 'List the numbers in order.')];
 }
 
@@ -29,7 +40,9 @@ function checkTechnicianFormat({ format, stem, options }: AuthoredQuestion): Con
   if (format !== 'technicians') return [];
   const problems: ContentProblem[] = [];
   if (!parseTechnicianStem(stem)) {
-    problems.push(createError('stem', 'Write "Technician A says … Technician B says … Who is right?"'));
+    problems.push(
+      createError('stem', 'Write "Technician A says … Technician B says … Who is right?"'),
+    );
   }
   if (options.some((option, index) => option !== TECHNICIAN_OPTIONS[index])) {
     problems.push(createError('options', `The options must be: ${TECHNICIAN_OPTIONS.join(', ')}.`));
@@ -40,7 +53,9 @@ function checkTechnicianFormat({ format, stem, options }: AuthoredQuestion): Con
 function checkNegativeKeyword({ format, stem }: AuthoredQuestion): ContentProblem[] {
   if (format !== 'except' && format !== 'least') return [];
   const keyword = format.toUpperCase();
-  return stem.includes(keyword) ? [] : [createError('stem', `The question needs ${keyword} in capitals.`)];
+  return stem.includes(keyword)
+    ? []
+    : [createError('stem', `The question needs ${keyword} in capitals.`)];
 }
 
 function checkOptionNotes({ optionNotes, correctIndex }: AuthoredQuestion): ContentProblem[] {
@@ -48,7 +63,9 @@ function checkOptionNotes({ optionNotes, correctIndex }: AuthoredQuestion): Cont
     const field = `optionNotes.${index}`;
     const letter = OPTION_LETTERS[index];
     if (index === correctIndex) {
-      return note ? [createError(field, `Option ${letter} is the answer, so it takes no note.`)] : [];
+      return note
+        ? [createError(field, `Option ${letter} is the answer, so it takes no note.`)]
+        : [];
     }
     return note ? [] : [createWarning(field, `Say why option ${letter} is wrong.`)];
   });

@@ -7,7 +7,9 @@ function checkCauses({ causeOptions, rootCause, steps }: AuthoredScenario): Cont
   if (!causeOptions.includes(rootCause)) {
     return [createError('rootCause', 'The root cause must be one of the causes.')];
   }
-  const excludedCauses = steps.filter((step) => step.role !== 'part_swap').flatMap((step) => step.rulesOut);
+  const excludedCauses = steps
+    .filter((step) => step.role !== 'part_swap')
+    .flatMap((step) => step.rulesOut);
   return causeOptions
     .filter((cause) => cause !== rootCause && !excludedCauses.includes(cause))
     .map((cause) => createError('causeOptions', `No test rules out "${cause}".`));
@@ -78,7 +80,9 @@ export function checkScenario(scenario: AuthoredScenario): ContentProblem[] {
     ...checkCauses(scenario),
     ...checkStepList(scenario),
     ...scenario.steps.flatMap((step, index) =>
-      listStepErrors(step, scenario).map((message) => createError(`steps.${index}`, `Test "${step.testId}": ${message}`)),
+      listStepErrors(step, scenario).map((message) =>
+        createError(`steps.${index}`, `Test "${step.testId}": ${message}`),
+      ),
     ),
     ...scenario.expertPaths.flatMap((path, index) =>
       listPathErrors(path, scenario).map((message) =>

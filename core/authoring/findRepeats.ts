@@ -19,7 +19,10 @@ export function findNearDuplicateStems(questions: readonly AuthoredQuestion[]): 
   return stems.flatMap((left, index) =>
     stems
       .slice(index + 1)
-      .filter((right) => calculateJaccardSimilarity(left.wordPairs, right.wordPairs) >= NEAR_DUPLICATE_SIMILARITY)
+      .filter(
+        (right) =>
+          calculateJaccardSimilarity(left.wordPairs, right.wordPairs) >= NEAR_DUPLICATE_SIMILARITY,
+      )
       .map((right) => [left.id, right.id]),
   );
 }
@@ -27,7 +30,9 @@ export function findNearDuplicateStems(questions: readonly AuthoredQuestion[]): 
 /** Returns, for each explanation or note that occurs more than once, the ids that use it. */
 export function findReusedExplanations(questions: readonly AuthoredQuestion[]): string[][] {
   const usages = questions.flatMap(({ id, explanation, optionNotes }) =>
-    [explanation, ...optionNotes].flatMap((text) => (text ? [{ id, text: text.toLowerCase() }] : [])),
+    [explanation, ...optionNotes].flatMap((text) =>
+      text ? [{ id, text: text.toLowerCase() }] : [],
+    ),
   );
   return [...groupBy(usages, ({ text }) => text).values()]
     .filter((group) => group.length > 1)

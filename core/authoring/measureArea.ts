@@ -32,10 +32,15 @@ function createShare(
 /** Returns the key's length minus the length of each other option. */
 function listLengthDifferences(options: string[], keyIndex: number): number[] {
   const keyLength = options[keyIndex]?.length ?? 0;
-  return options.filter((_, index) => index !== keyIndex).map((option) => keyLength - option.length);
+  return options
+    .filter((_, index) => index !== keyIndex)
+    .map((option) => keyLength - option.length);
 }
 
-function isKeyLongest({ options, correctIndex }: Pick<AuthoredQuestion, 'options' | 'correctIndex'>): boolean {
+function isKeyLongest({
+  options,
+  correctIndex,
+}: Pick<AuthoredQuestion, 'options' | 'correctIndex'>): boolean {
   return listLengthDifferences(options, correctIndex).every((difference) => difference > 0);
 }
 
@@ -53,13 +58,28 @@ function measureQuestionMix({ area, questions }: AreaContent): Metric[] {
     createShare('Key is the longest option', others, isKeyLongest, [12, 30]),
     createShare('Key is the shortest option', others, isKeyShortest, [12, 30]),
     ...OPTION_LETTERS.map((letter, index) =>
-      createShare(`Key is ${letter}`, scored, ({ correctIndex }) => correctIndex === index, [20, 30]),
+      createShare(
+        `Key is ${letter}`,
+        scored,
+        ({ correctIndex }) => correctIndex === index,
+        [20, 30],
+      ),
     ),
     createShare('Technician A/B', scored, ({ format }) => format === 'technicians', [22, 34]),
     ...TECHNICIAN_OPTIONS.map((option, index) =>
-      createShare(`Key is "${option}"`, technicians, ({ correctIndex }) => correctIndex === index, [15, 35]),
+      createShare(
+        `Key is "${option}"`,
+        technicians,
+        ({ correctIndex }) => correctIndex === index,
+        [15, 35],
+      ),
     ),
-    createShare('EXCEPT and LEAST', scored, ({ format }) => format === 'except' || format === 'least', [8, 15]),
+    createShare(
+      'EXCEPT and LEAST',
+      scored,
+      ({ format }) => format === 'except' || format === 'least',
+      [8, 15],
+    ),
     createShare('With a figure', scored, ({ figure }) => figure !== undefined, [minFigurePct, 100]),
     createCount('Difficulties in use', new Set(scored.map(({ difficulty }) => difficulty)).size, 5),
     createCount('Short enough for a match', countWhere(exam, isMatchEligible), 50),
@@ -72,7 +92,10 @@ function measurePoolSizes({ area, questions, flashcards }: AreaContent): Metric[
     const examCount = countWhere(inFocusArea, ({ pool }) => pool === 'exam');
     const practiceCount = countWhere(inFocusArea, ({ pool }) => pool === 'practice');
     const cardCount = countWhere(flashcards, ({ focusArea }) => focusArea === code);
-    const minPracticeCount = Math.max(MIN_PRACTICE_QUESTIONS, PRACTICE_POOL_MULTIPLIER * questionCount);
+    const minPracticeCount = Math.max(
+      MIN_PRACTICE_QUESTIONS,
+      PRACTICE_POOL_MULTIPLIER * questionCount,
+    );
     return [
       createCount(`${code} exam questions`, examCount, EXAM_FORM_COUNT * questionCount),
       createCount(`${code} practice questions`, practiceCount, minPracticeCount),
@@ -92,13 +115,22 @@ function measureScenarios({ scenarios }: AreaContent): Metric[] {
     createCount('Library cases', scenarios.length - dailyCount, 6),
     createCount('Daily cases', dailyCount, 4),
     createCount('Root cause positions in use', positionCount, 4),
-    createCount('Root cause is the longest', countWhere(causeLists, isKeyLongest), 0, Math.ceil(scenarios.length * 0.3)),
+    createCount(
+      'Root cause is the longest',
+      countWhere(causeLists, isKeyLongest),
+      0,
+      Math.ceil(scenarios.length * 0.3),
+    ),
   ];
 }
 
 /** Returns an area's counts and shares, each with the range that it must fall in. */
 export function measureArea(content: AreaContent): Metric[] {
-  return [...measurePoolSizes(content), ...measureQuestionMix(content), ...measureScenarios(content)];
+  return [
+    ...measurePoolSizes(content),
+    ...measureQuestionMix(content),
+    ...measureScenarios(content),
+  ];
 }
 
 export function isWithinRange({ value, min, max }: Metric): boolean {

@@ -31,7 +31,10 @@ export const setPasswordRequestSchema = verifyCodeRequestSchema.extend({
 export const passwordSignInRequestSchema = z.object({
   email: emailSchema,
   // `max` counts UTF-16 units, and a code point takes up to two.
-  password: z.string().min(1, 'Enter your password.').max(MAX_PASSWORD_LENGTH * 2),
+  password: z
+    .string()
+    .min(1, 'Enter your password.')
+    .max(MAX_PASSWORD_LENGTH * 2),
 });
 
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });

@@ -3,7 +3,10 @@ import { createTextSchema } from './common.ts';
 
 const labelSchema = createTextSchema(1, 80);
 const unitSchema = createTextSchema(0, 24);
-const sharedFields = { alt: createTextSchema(1, 1200), caption: createTextSchema(1, 240).optional() };
+const sharedFields = {
+  alt: createTextSchema(1, 1200),
+  caption: createTextSchema(1, 240).optional(),
+};
 
 const meterFigureSchema = z.strictObject({
   kind: z.literal('meter'),
@@ -40,7 +43,10 @@ const tableFigureSchema = z
     kind: z.literal('table'),
     ...sharedFields,
     columns: z.array(createTextSchema(0, 80)).min(2).max(6),
-    rows: z.array(z.array(createTextSchema(0, 80)).max(6)).min(1).max(10),
+    rows: z
+      .array(z.array(createTextSchema(0, 80)).max(6))
+      .min(1)
+      .max(10),
   })
   .refine(
     ({ columns, rows }) => rows.every((row) => row.length === columns.length),
@@ -59,7 +65,10 @@ const barsFigureSchema = z.strictObject({
 
 const traceSchema = z.strictObject({
   label: labelSchema,
-  points: z.array(z.tuple([z.number(), z.number()])).min(2).max(200),
+  points: z
+    .array(z.tuple([z.number(), z.number()]))
+    .min(2)
+    .max(200),
 });
 
 const waveformFigureSchema = z.strictObject({

@@ -6,7 +6,10 @@ const percentSchema = z.int().min(0).max(100);
 
 const ledgerLineSchema = z.object({
   part: z.union([rubricPartSchema, z.literal('cap')]),
-  stepIndex: z.int().nullable().describe('Index into stepsTaken; null for a line about the whole run.'),
+  stepIndex: z
+    .int()
+    .nullable()
+    .describe('Index into stepsTaken; null for a line about the whole run.'),
   points: z.number().describe('Signed points of the grade. All lines add up to the grade.'),
   reason: z.string(),
 });

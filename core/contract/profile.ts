@@ -2,10 +2,19 @@ import { z } from 'zod';
 import { AREA_CODES } from '../rules/areas.ts';
 import { getDisplayNameError, getTargetAreasError } from '../rules/inputs.ts';
 import { normalizeText } from '../rules/text.ts';
-import { areaCodeSchema, createRefinement, dateSchema, timestampSchema, uuidSchema } from './common.ts';
+import {
+  areaCodeSchema,
+  createRefinement,
+  dateSchema,
+  timestampSchema,
+  uuidSchema,
+} from './common.ts';
 
 const editableProfileSchema = z.object({
-  displayName: z.string().overwrite(normalizeText).superRefine(createRefinement(getDisplayNameError)),
+  displayName: z
+    .string()
+    .overwrite(normalizeText)
+    .superRefine(createRefinement(getDisplayNameError)),
   role: z.enum(['student', 'apprentice', 'technician']),
   targetAreas: z
     .array(areaCodeSchema)

@@ -17,7 +17,9 @@ export interface FocusAreaStats extends AccuracyCounts {
 }
 
 export function isWeak({ attemptCount, correctCount }: AccuracyCounts): boolean {
-  return attemptCount >= MIN_ATTEMPTS_FOR_WEAK && !calculateScore(correctCount, attemptCount).isPassed;
+  return (
+    attemptCount >= MIN_ATTEMPTS_FOR_WEAK && !calculateScore(correctCount, attemptCount).isPassed
+  );
 }
 
 function compareByPriority(left: FocusAreaStats, right: FocusAreaStats): number {

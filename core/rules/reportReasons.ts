@@ -1,9 +1,20 @@
-export const QUESTION_REPORT_REASONS = ['wrong_key', 'unclear', 'bad_figure', 'typo', 'other'] as const;
-export const GRADE_REPORT_REASONS = ['unfair_grade', 'misread_reason', 'case_error', 'offensive', 'other'] as const;
+export const QUESTION_REPORT_REASONS = [
+  'wrong_key',
+  'unclear',
+  'bad_figure',
+  'typo',
+  'other',
+] as const;
+export const GRADE_REPORT_REASONS = [
+  'unfair_grade',
+  'misread_reason',
+  'case_error',
+  'offensive',
+  'other',
+] as const;
 
 export type ReportReason =
-  | (typeof QUESTION_REPORT_REASONS)[number]
-  | (typeof GRADE_REPORT_REASONS)[number];
+  (typeof QUESTION_REPORT_REASONS)[number] | (typeof GRADE_REPORT_REASONS)[number];
 
 export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   wrong_key: 'The answer is wrong',

@@ -1,0 +1,4 @@
+import type { Feature } from '../../http/feature.ts';
+
+// PLACEHOLDER
+export const progressFeature: Feature = {};

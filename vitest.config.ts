@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'unit', include: ['{core,admin}/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'server',
+          include: ['{server,dev}/**/*.test.ts'],
+          globalSetup: 'server/test/globalSetup.ts',
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
