@@ -1,0 +1,17 @@
+export { AppText } from './AppText';
+export { Avatar } from './Avatar';
+export { BrandMark } from './BrandMark';
+export { Button, type ButtonProps } from './Button';
+export { Card } from './Card';
+export { Divider } from './Divider';
+export { Column, Row } from './Flex';
+export { GhostBlock } from './GhostBlock';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export type { IconName } from './iconPaths';
+export { IconTile } from './IconTile';
+export { NightBackdrop } from './NightBackdrop';
+export { ProgressBar } from './ProgressBar';
+export { ScoreRing } from './ScoreRing';
+export { Tag } from './Tag';
+export { Touchable } from './Touchable';

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ChallengeHubScreen(): null {
+  return null;
+}

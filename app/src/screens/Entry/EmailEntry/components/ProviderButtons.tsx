@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ProviderButtons(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function HomeScreen(): null {
+  return null;
+}

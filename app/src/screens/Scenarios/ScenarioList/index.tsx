@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ScenarioListScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function DailyDiagnosisCard(): null {
+  return null;
+}

@@ -1,0 +1,36 @@
+import type { AreaCode } from '@droplight/core/rules/areas';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import type { AppThunk, RootState } from '../types';
+
+/** A query whose result is stored on the phone and stays cached for the whole session. */
+export interface OfflineQuery<Data = unknown> {
+  storageKey: string;
+  areaCode: AreaCode | undefined;
+  /** Fetches only if nothing is cached. */
+  subscribe(): AppThunk<PromiseLike<unknown>>;
+  selectData(state: RootState): Data | undefined;
+  restoreData(data: unknown): UnknownAction;
+}
+
+interface QueryEndpoint<Arg, Data> {
+  name: string;
+  initiate(arg: Arg): AppThunk<PromiseLike<unknown>>;
+  select(arg: Arg): (state: RootState) => { data?: Data };
+}
+
+export function defineOfflineQuery<Arg extends AreaCode | undefined, Data>(
+  endpoint: QueryEndpoint<NoInfer<Arg>, Data>,
+  arg: Arg,
+): OfflineQuery<Data> {
+  const selectResult = endpoint.select(arg);
+  return {
+    storageKey: `cache/${endpoint.name}/${arg ?? 'all'}`,
+    areaCode: arg,
+    subscribe: () => endpoint.initiate(arg),
+    selectData: (state) => selectResult(state).data,
+    // `baseApi` has no static knowledge of injected endpoints, hence the cast.
+    restoreData: (value) =>
+      baseApi.util.upsertQueryEntries([{ endpointName: endpoint.name, arg, value } as never]),
+  };
+}
