@@ -1,0 +1,3 @@
+<!doctype html>
+<!-- PLACEHOLDER -->
+<title>Droplight editors</title>

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SparringControls(): null {
+  return null;
+}
