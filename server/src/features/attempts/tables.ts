@@ -44,6 +44,17 @@ export const attempts = pgTable(
   },
   (table) => [
     index().on(table.profileId, table.submittedAt),
+    // Covers the progress totals and score charts, so that they read no table rows.
+    index('attempts_scores_index')
+      .on(
+        table.profileId,
+        table.areaCode,
+        table.kind,
+        table.submittedAt,
+        table.scorePct,
+        table.correctCount,
+      )
+      .where(sql`status = 'submitted'`),
     uniqueIndex('attempts_open_full_unique')
       .on(table.profileId, table.areaCode)
       .where(sql`kind = 'full' and status = 'in_progress'`),

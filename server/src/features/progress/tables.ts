@@ -1,4 +1,5 @@
 import { date, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { createTimestampColumn } from '../../database/columns.ts';
 import { createOwnerColumn } from '../profiles/tables.ts';
 
 /** The local dates on which a learner studied. Streaks are derived from it on read. */
@@ -11,4 +12,14 @@ export const activityDays = pgTable(
     timeZone: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.localDate, table.timeZone] })],
+);
+
+export const userAchievements = pgTable(
+  'user_achievements',
+  {
+    profileId: createOwnerColumn(),
+    achievementId: text().notNull(),
+    earnedAt: createTimestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.profileId, table.achievementId] })],
 );
