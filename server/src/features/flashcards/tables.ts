@@ -1,9 +1,36 @@
-import { boolean, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { createTimestampColumn } from '../../database/columns.ts';
-import { contentItems } from '../content/tables.ts';
+import { contentItems, contentRevisions } from '../content/tables.ts';
 import { createOwnerColumn } from '../profiles/tables.ts';
 
-/** The current schedule of each card that a learner has reviewed. */
+/** Append-only: one row per answered card quiz. */
+export const reviewEvents = pgTable(
+  'review_events',
+  {
+    profileId: createOwnerColumn(),
+    /** Created by the phone, so it is unique only per learner. */
+    id: uuid().notNull(),
+    flashcardId: uuid()
+      .notNull()
+      .references(() => contentItems.id),
+    revisionId: uuid()
+      .notNull()
+      .references(() => contentRevisions.id),
+    quizRevisionId: uuid()
+      .notNull()
+      .references(() => contentRevisions.id),
+    chosenIndex: smallint().notNull(),
+    correct: boolean().notNull(),
+    reviewedAt: createTimestampColumn().notNull(),
+    timeZone: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.profileId, table.id] }),
+    index().on(table.profileId, table.flashcardId),
+  ],
+);
+
+/** The current schedule of each card that a learner has reviewed, derived from `reviewEvents`. */
 export const cardReviews = pgTable(
   'card_reviews',
   {
