@@ -8,11 +8,11 @@ const MAX_EXPLANATION_WORDS = 110;
 
 type QuizQuestion = Pick<AuthoredQuestion, 'pool' | 'focusArea'>;
 
-function checkExplanationLength({ explanation }: AuthoredFlashcard): ContentProblem[] {
+export function checkCardExplanation(explanation: string, field: string): ContentProblem[] {
   const wordCount = countWords(explanation);
   if (wordCount >= MIN_EXPLANATION_WORDS && wordCount <= MAX_EXPLANATION_WORDS) return [];
   const message = `Use ${MIN_EXPLANATION_WORDS} to ${MAX_EXPLANATION_WORDS} words; this has ${wordCount}.`;
-  return [createWarning('explanation', message)];
+  return [createWarning(field, message)];
 }
 
 function checkQuiz(flashcard: AuthoredFlashcard, quiz: QuizQuestion | undefined): ContentProblem[] {
@@ -31,5 +31,8 @@ export function checkFlashcard(
   flashcard: AuthoredFlashcard,
   quiz: QuizQuestion | undefined,
 ): ContentProblem[] {
-  return [...checkExplanationLength(flashcard), ...checkQuiz(flashcard, quiz)];
+  return [
+    ...checkCardExplanation(flashcard.explanation, 'explanation'),
+    ...checkQuiz(flashcard, quiz),
+  ];
 }

@@ -6,13 +6,15 @@ import {
 import { createError, createWarning, hasDuplicates, type ContentProblem } from './problems.ts';
 import type { AuthoredQuestion } from './questionSchema.ts';
 
+type QuestionText = Omit<AuthoredQuestion, 'id' | 'pool'>;
+
 const QUANTITY_PATTERN = /^([-−+]?\d[\d,]*(?:\.\d+)?)(.*)$/;
 
-function checkDistinctOptions({ options }: AuthoredQuestion): ContentProblem[] {
+function checkDistinctOptions({ options }: QuestionText): ContentProblem[] {
   return hasDuplicates(options) ? [createError('options', 'Two options are the same.')] : [];
 }
 
-function checkCatchAllOptions({ options }: AuthoredQuestion): ContentProblem[] {
+function checkCatchAllOptions({ options }: QuestionText): ContentProblem[] {
   return options.some((option) => /\b(all|none) of (the above|these)\b/i.test(option))
     ? [
         createError(
@@ -23,7 +25,7 @@ function checkCatchAllOptions({ options }: AuthoredQuestion): ContentProblem[] {
     : [];
 }
 
-function checkNumericOrder({ options }: AuthoredQuestion): ContentProblem[] {
+function checkNumericOrder({ options }: QuestionText): ContentProblem[] {
   const matches = options.map((option) => QUANTITY_PATTERN.exec(option));
   const units = new Set(matches.map((match) => match?.[2]));
   if (matches.includes(null) || units.size > 1) return [];
@@ -36,7 +38,7 @@ function checkNumericOrder({ options }: AuthoredQuestion): ContentProblem[] {
   return isOrdered ? [] : [createWarning('options', 'List the numbers in order.')];
 }
 
-function checkTechnicianFormat({ format, stem, options }: AuthoredQuestion): ContentProblem[] {
+function checkTechnicianFormat({ format, stem, options }: QuestionText): ContentProblem[] {
   if (format !== 'technicians') return [];
   const problems: ContentProblem[] = [];
   if (!parseTechnicianStem(stem)) {
@@ -50,7 +52,7 @@ function checkTechnicianFormat({ format, stem, options }: AuthoredQuestion): Con
   return problems;
 }
 
-function checkNegativeKeyword({ format, stem }: AuthoredQuestion): ContentProblem[] {
+function checkNegativeKeyword({ format, stem }: QuestionText): ContentProblem[] {
   if (format !== 'except' && format !== 'least') return [];
   const keyword = format.toUpperCase();
   return stem.includes(keyword)
@@ -58,7 +60,7 @@ function checkNegativeKeyword({ format, stem }: AuthoredQuestion): ContentProble
     : [createError('stem', `The question needs ${keyword} in capitals.`)];
 }
 
-function checkOptionNotes({ optionNotes, correctIndex }: AuthoredQuestion): ContentProblem[] {
+function checkOptionNotes({ optionNotes, correctIndex }: QuestionText): ContentProblem[] {
   return optionNotes.flatMap((note, index) => {
     const field = `optionNotes.${index}`;
     const letter = OPTION_LETTERS[index];
@@ -71,7 +73,7 @@ function checkOptionNotes({ optionNotes, correctIndex }: AuthoredQuestion): Cont
   });
 }
 
-function checkTakeaway({ takeaway }: AuthoredQuestion): ContentProblem[] {
+function checkTakeaway({ takeaway }: QuestionText): ContentProblem[] {
   return takeaway ? [] : [createWarning('takeaway', 'Add a one-line takeaway.')];
 }
 
@@ -85,6 +87,6 @@ const QUESTION_CHECKS = [
   checkTakeaway,
 ];
 
-export function checkQuestion(question: AuthoredQuestion): ContentProblem[] {
+export function checkQuestion(question: QuestionText): ContentProblem[] {
   return QUESTION_CHECKS.flatMap((check) => check(question));
 }

@@ -2,7 +2,9 @@ import { traceEvidence } from '../rules/scenarioEvidence.ts';
 import { createError, createWarning, hasDuplicates, type ContentProblem } from './problems.ts';
 import type { AuthoredScenario, AuthoredStep } from './scenarioSchema.ts';
 
-function checkCauses({ causeOptions, rootCause, steps }: AuthoredScenario): ContentProblem[] {
+type ScenarioText = Omit<AuthoredScenario, 'id'>;
+
+function checkCauses({ causeOptions, rootCause, steps }: ScenarioText): ContentProblem[] {
   if (hasDuplicates(causeOptions)) return [createError('causeOptions', 'Two causes are the same.')];
   if (!causeOptions.includes(rootCause)) {
     return [createError('rootCause', 'The root cause must be one of the causes.')];
@@ -15,7 +17,7 @@ function checkCauses({ causeOptions, rootCause, steps }: AuthoredScenario): Cont
     .map((cause) => createError('causeOptions', `No test rules out "${cause}".`));
 }
 
-function checkStepList({ steps }: AuthoredScenario): ContentProblem[] {
+function checkStepList({ steps }: ScenarioText): ContentProblem[] {
   const problems: ContentProblem[] = [];
   if (hasDuplicates(steps.map((step) => step.testId))) {
     problems.push(createError('steps', 'Two tests have the same ID.'));
@@ -29,7 +31,7 @@ function checkStepList({ steps }: AuthoredScenario): ContentProblem[] {
   return problems;
 }
 
-function listStepErrors(step: AuthoredStep, scenario: AuthoredScenario): string[] {
+function listStepErrors(step: AuthoredStep, scenario: ScenarioText): string[] {
   const messages: string[] = [];
   for (const cause of step.rulesOut) {
     if (cause === scenario.rootCause) messages.push('It rules out the root cause.');
@@ -55,7 +57,7 @@ function listStepErrors(step: AuthoredStep, scenario: AuthoredScenario): string[
   return messages;
 }
 
-function listPathErrors(path: string[], scenario: AuthoredScenario): string[] {
+function listPathErrors(path: string[], scenario: ScenarioText): string[] {
   const unknownId = path.find((testId) => !scenario.steps.some((step) => step.testId === testId));
   if (unknownId) return [`"${unknownId}" is not a test of this case.`];
   if (hasDuplicates(path)) return ['It repeats a test.'];
@@ -75,7 +77,7 @@ function listPathErrors(path: string[], scenario: AuthoredScenario): string[] {
   return messages;
 }
 
-export function checkScenario(scenario: AuthoredScenario): ContentProblem[] {
+export function checkScenario(scenario: ScenarioText): ContentProblem[] {
   return [
     ...checkCauses(scenario),
     ...checkStepList(scenario),
