@@ -18,3 +18,15 @@ export async function getEntitlement(
     expiresAt: row.expiresAt?.toISOString() ?? null,
   };
 }
+
+/** Grants pro until `expiresAt`. A null `expiresAt` returns the learner to the free plan. */
+export async function updateProExpiry(
+  db: Database,
+  profileId: string,
+  expiresAt: Date | null,
+): Promise<void> {
+  await db
+    .update(entitlements)
+    .set({ plan: expiresAt ? 'pro' : 'free', expiresAt })
+    .where(eq(entitlements.profileId, profileId));
+}

@@ -1,4 +1,53 @@
+import { tokenPairSchema } from '@droplight/core/contract/auth';
+import {
+  appleNonceSchema,
+  appleSignInRequestSchema,
+  googleSignInRequestSchema,
+} from '@droplight/core/contract/identity';
+import { MINUTE_MS } from '@droplight/core/rules/time';
 import type { Feature } from '../../http/feature.ts';
+import { APPLE_REVOCATION_JOB, revokeAppleGrant } from './appleRevocation.ts';
+import type { AppleGrant } from './providers.ts';
+import { deleteExpiredNonces } from './queries.ts';
+import {
+  signInWithAppleToken,
+  signInWithGoogleToken,
+  startAppleSignIn,
+} from './signInWithProvider.ts';
 
-// PLACEHOLDER
-export const identityFeature: Feature = {};
+// The same limit per route and client address as on the email sign-in routes.
+const config = { rateLimit: { max: 200 } };
+
+export const identityFeature: Feature = {
+  registerPublicRoutes(app, context) {
+    const response = { 200: tokenPairSchema };
+
+    app.post('/auth/apple/nonce', { config, schema: { response: { 200: appleNonceSchema } } }, () =>
+      startAppleSignIn(context),
+    );
+
+    app.post(
+      '/auth/apple',
+      { config, schema: { body: appleSignInRequestSchema, response } },
+      ({ body }) => signInWithAppleToken(context, body),
+    );
+
+    app.post(
+      '/auth/google',
+      { config, schema: { body: googleSignInRequestSchema, response } },
+      ({ body }) => signInWithGoogleToken(context, body),
+    );
+  },
+
+  createJobHandlers: (context) => ({
+    [APPLE_REVOCATION_JOB]: (payload) => revokeAppleGrant(context, payload as AppleGrant),
+  }),
+
+  periodicTasks: [
+    {
+      name: 'deleteExpiredNonces',
+      intervalMs: 10 * MINUTE_MS,
+      run: ({ db, clock }) => deleteExpiredNonces(db, clock.now()),
+    },
+  ],
+};
