@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { FONT_FAMILIES, replaceMissingGlyphs, useAppTheme, type AppTheme } from '../../../theme';
 
-function applyTheme(svg: string, { colors, tones }: AppTheme): string {
+function applyColors(svg: string, { colors, tones }: AppTheme): string {
   const themedColors: Record<string, string> = {
     [DRAWING_PALETTE.ink]: colors.heading,
     [DRAWING_PALETTE.muted]: colors.muted,
@@ -16,9 +16,20 @@ function applyTheme(svg: string, { colors, tones }: AppTheme): string {
     [DRAWING_PALETTE.green]: tones.success.ink,
     [DRAWING_PALETTE.amber]: tones.A6.ink,
   };
+  return svg.replace(/#[0-9A-F]{6}/g, (color) => themedColors[color] ?? color);
+}
+
+/** Each weight is its own font family; Android falls back to the system font for `font-weight`. */
+function applyFonts(svg: string): string {
   return replaceMissingGlyphs(svg)
-    .replace(/#[0-9A-F]{6}/g, (color) => themedColors[color] ?? color)
-    .replace(/<text\b/g, `<text font-family="${FONT_FAMILIES.medium}"`);
+    .replace(/font-weight=["'](\w+)["']/g, (_attribute, weight: string) => {
+      const isBold = weight === 'bold' || Number(weight) >= 600;
+      return `font-family="${isBold ? FONT_FAMILIES.bold : FONT_FAMILIES.medium}"`;
+    })
+    .replace(
+      /(<svg[^>]*>)([\s\S]*)<\/svg>/,
+      `$1<g font-family="${FONT_FAMILIES.medium}">$2</g></svg>`,
+    );
 }
 
 function getAspectRatio(svg: string): number {
@@ -30,7 +41,7 @@ export function DrawingFigure({ figure }: { figure: FigureOfKind<'drawing'> }): 
   const theme = useAppTheme();
   return (
     <View style={{ width: '100%', aspectRatio: getAspectRatio(figure.svg) }}>
-      <SvgXml xml={applyTheme(figure.svg, theme)} width="100%" height="100%" />
+      <SvgXml xml={applyFonts(applyColors(figure.svg, theme))} width="100%" height="100%" />
     </View>
   );
 }

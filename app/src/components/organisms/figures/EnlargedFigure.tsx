@@ -1,7 +1,7 @@
 import type { Figure } from '@droplight/core/contract/figures';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Column, IconButton, Row } from '../../atoms';
+import { AppText, Column, IconButton, Row } from '../../atoms';
 import { SegmentedSwitch } from '../../molecules';
 import { BottomSheet } from '../BottomSheet';
 import { FigureGraphic } from './FigureGraphic';
@@ -60,6 +60,7 @@ export function EnlargedFigure({
           </View>
         )}
       </ScrollView>
+      {figure.kind === 'waveform' && <AppText variant="caption">{figure.alt}</AppText>}
     </BottomSheet>
   );
 }

@@ -4,7 +4,7 @@ import { createThemedStyles, RADII } from '../../../theme';
 import { Column, Row } from '../../atoms';
 import { FigureText } from './FigureText';
 
-const MIN_METER_WIDTH = 128;
+const MIN_METER_WIDTH = 120;
 
 export function MeterFigure({
   figure,

@@ -1,6 +1,6 @@
 import type { FigureOfKind } from '@droplight/core/contract/figures';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type FlexStyle } from 'react-native';
 import { createThemedStyles, RADII } from '../../../theme';
 import { Row } from '../../atoms';
 import { FigureText } from './FigureText';
@@ -8,11 +8,22 @@ import { FigureText } from './FigureText';
 const CHARACTER_WIDTH = 7.6;
 const CELL_PADDING = 5;
 
-/** Returns, per column, the width that its longest word needs at the default text size. */
-function measureColumns({ columns, rows }: FigureOfKind<'table'>): number[] {
+function measureLongest(texts: string[]): number {
+  return Math.max(3, ...texts.map((text) => text.length)) * CHARACTER_WIDTH + 2 * CELL_PADDING;
+}
+
+/** Each column fits its longest word, and spare width goes mostly to columns that would wrap. */
+function calculateColumnStyles(
+  { columns, rows }: FigureOfKind<'table'>,
+  textScale: number,
+): FlexStyle[] {
   return columns.map((_, columnIndex) => {
-    const words = [columns, ...rows].flatMap((row) => (row[columnIndex] ?? '').split(' '));
-    return Math.max(3, ...words.map((word) => word.length)) * CHARACTER_WIDTH + 2 * CELL_PADDING;
+    const cells = [columns, ...rows].map((row) => row[columnIndex] ?? '');
+    const wordWidth = measureLongest(cells.flatMap((cell) => cell.split(' ')));
+    return {
+      width: wordWidth * textScale,
+      flexGrow: measureLongest(cells) - wordWidth + CELL_PADDING,
+    };
   });
 }
 
@@ -25,10 +36,7 @@ export function TableFigure({
 }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const columnStyles = measureColumns(figure).map((width) => ({
-    width: width * zoom * fontScale,
-    flexGrow: width,
-  }));
+  const columnStyles = calculateColumnStyles(figure, zoom * fontScale);
 
   return (
     <ScrollView

@@ -1,3 +1,5 @@
+import type { AreaAccuracy } from '@droplight/core/contract/analysis';
+import type { AreaCode } from '@droplight/core/rules/areas';
 import { ACCURACY_WINDOW_DAYS, MIN_ATTEMPTS_FOR_WEAK } from '@droplight/core/rules/focusAccuracy';
 import { PASS_THRESHOLD_PCT } from '@droplight/core/rules/marking';
 import type { ReactElement } from 'react';
@@ -11,6 +13,16 @@ import { RecommendationRow } from '../../shared/RecommendationRow';
 import { AreaAccuracyCard } from './components/AreaAccuracyCard';
 
 const METHOD_NOTE = `Your last ${ACCURACY_WINDOW_DAYS} days. Weak means under ${PASS_THRESHOLD_PCT}% after at least ${MIN_ATTEMPTS_FOR_WEAK} answers.`;
+
+/** Puts the requested area first, then areas with answers, each group in A1 to A8 order. */
+function sortAreas(areas: AreaAccuracy[], requestedCode: AreaCode | undefined): AreaAccuracy[] {
+  return [...areas].sort(
+    (left, right) =>
+      Number(right.areaCode === requestedCode) - Number(left.areaCode === requestedCode) ||
+      Math.sign(right.attemptCount) - Math.sign(left.attemptCount) ||
+      left.areaCode.localeCompare(right.areaCode),
+  );
+}
 
 export function FocusAnalysisScreen({
   navigation,
@@ -44,7 +56,7 @@ export function FocusAnalysisScreen({
                 ))}
                 <SectionHeading title="Accuracy by area" />
                 <AppText variant="caption">{METHOD_NOTE}</AppText>
-                {areas.map((accuracy) => (
+                {sortAreas(areas, route.params?.areaCode).map((accuracy) => (
                   <AreaAccuracyCard
                     key={accuracy.areaCode}
                     accuracy={accuracy}
