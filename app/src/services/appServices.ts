@@ -1,7 +1,9 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DeviceStorage } from './deviceStorage';
+import type { IdentityProviders } from './identity';
 import type { Reachability } from './reachability';
 import type { Reminders } from './reminders';
 import type { TokenVault } from './tokenVault';
@@ -16,5 +18,9 @@ export interface AppServices {
   storage: DeviceStorage;
   reachability: Reachability;
   reminders: Reminders;
+  billing: Billing;
+  identity: IdentityProviders;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
+
+export type StoreServices = Pick<AppServices, 'billing' | 'identity'>;

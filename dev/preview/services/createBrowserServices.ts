@@ -1,3 +1,4 @@
+import { createStandInStoreServices } from '../../../app/dev/standIns/createStandInStoreServices';
 import type { AppServices } from '../../../app/src/services/appServices';
 import { createAsyncDeviceStorage } from '../../../app/src/services/native/asyncDeviceStorage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -15,5 +16,9 @@ export function createBrowserServices(): AppServices {
     reachability: browserReachability,
     reminders: browserReminders,
     DateTimePicker: BrowserDateTimePicker,
+    ...createStandInStoreServices({
+      getStoreState: () => new URLSearchParams(window.location.search).get('store'),
+      showMessage: (message) => window.alert(message),
+    }),
   };
 }
