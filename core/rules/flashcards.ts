@@ -18,7 +18,7 @@ export function getIntervalDays(box: number): number {
   return 2 ** (box - FIRST_BOX);
 }
 
-function getLastReviewTimeMs({ box, dueAt }: CardReview): number {
+export function getLastReviewTimeMs({ box, dueAt }: CardReview): number {
   return Date.parse(dueAt) - getIntervalDays(box) * DAY_MS;
 }
 

@@ -1,22 +1,43 @@
 import { SECOND_MS } from '@droplight/core/rules/time';
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 import { useNotice } from '../components/organisms';
 import { selectIsOnline } from '../store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectHasFailedDownload } from '../store/offline/offlineQueries';
 import { synchronizeData } from '../store/offline/synchronize';
-import { flushQueue } from '../store/queue/flushQueue';
 import { selectPendingCount, selectRefusedItems } from '../store/queue/queueSlice';
+import type { AppThunk } from '../store/types';
+import { useForegroundListener } from './useForegroundListener';
 
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
-/** Synchronizes on reconnect and on return to the foreground, and retries a stuck queue. */
+/** The queue is retried even while offline, because reachability can be wrong. */
+function retryFailedSync(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const isQueueStalled = selectPendingCount(state) > 0 && !state.connection.isFlushing;
+    const canRetryDownload = selectIsOnline(state) && selectHasFailedDownload(state);
+    if (isQueueStalled || canRetryDownload) void dispatch(synchronizeData());
+  };
+}
+
+/** Announces each refusal once. Those of an earlier launch are listed in Settings. */
+function useRefusalNotices(): void {
+  const showNotice = useNotice();
+  const refusedItems = useAppSelector(selectRefusedItems);
+  const announcedItemsRef = useRef(refusedItems);
+
+  useEffect(() => {
+    const item = refusedItems.find((refused) => !announcedItemsRef.current.includes(refused));
+    announcedItemsRef.current = refusedItems;
+    if (item?.refusal) showNotice({ kind: 'error', message: item.refusal });
+  }, [refusedItems, showNotice]);
+}
+
+/** Synchronizes on reconnect and on return to the foreground, and retries whatever failed. */
 export function useBackgroundSync(): void {
   const dispatch = useAppDispatch();
-  const showNotice = useNotice();
   const isOnline = useAppSelector(selectIsOnline);
-  const hasPendingWrites = useAppSelector((state) => selectPendingCount(state) > 0);
-  const latestRefusal = useAppSelector((state) => selectRefusedItems(state).at(-1)?.refusal);
   const wasOnlineRef = useRef(isOnline);
 
   useEffect(() => {
@@ -24,20 +45,12 @@ export function useBackgroundSync(): void {
     wasOnlineRef.current = isOnline;
   }, [dispatch, isOnline]);
 
+  useForegroundListener(() => void dispatch(synchronizeData()));
+
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void dispatch(synchronizeData());
-    });
-    return () => subscription.remove();
+    const timer = setInterval(() => dispatch(retryFailedSync()), RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [dispatch]);
 
-  useEffect(() => {
-    if (!hasPendingWrites) return;
-    const timer = setInterval(() => void dispatch(flushQueue()), RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, hasPendingWrites]);
-
-  useEffect(() => {
-    if (latestRefusal) showNotice({ kind: 'error', message: latestRefusal });
-  }, [latestRefusal, showNotice]);
+  useRefusalNotices();
 }

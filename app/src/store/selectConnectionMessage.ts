@@ -1,5 +1,5 @@
 import { formatCount } from '@droplight/core/rules/text';
-import { selectPendingItems } from './queue/queueSlice';
+import { selectBacklogCount } from './queue/queueSlice';
 import type { RootState } from './types';
 
 /** Returns the text of the connection strip, or null when there is nothing to report. */
@@ -7,8 +7,7 @@ export function selectConnectionMessage(state: RootState): string | null {
   const { isOnline, didLastFlushFail, hasStorageError } = state.connection;
   if (hasStorageError) return "Can't save on this phone. Free up some space.";
 
-  // The writes of one test share its id, and the learner thinks of them as one item.
-  const itemCount = new Set(selectPendingItems(state).map(({ write }) => write.id)).size;
+  const itemCount = selectBacklogCount(state);
   const backlog = `${formatCount(itemCount, 'item')} waiting to sync`;
   if (!isOnline) return itemCount > 0 ? `You're offline · ${backlog}` : "You're offline";
   return didLastFlushFail && itemCount > 0 ? backlog : null;

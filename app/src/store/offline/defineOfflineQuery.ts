@@ -10,13 +10,15 @@ export interface OfflineQuery<Data = unknown> {
   /** Fetches only if nothing is cached. */
   subscribe(): AppThunk<PromiseLike<unknown>>;
   selectData(state: RootState): Data | undefined;
+  /** True if nothing is cached and the last download failed. */
+  selectHasFailed(state: RootState): boolean;
   restoreData(data: unknown): UnknownAction;
 }
 
 interface QueryEndpoint<Arg, Data> {
   name: string;
   initiate(arg: Arg): AppThunk<PromiseLike<unknown>>;
-  select(arg: Arg): (state: RootState) => { data?: Data };
+  select(arg: Arg): (state: RootState) => { data?: Data; isError: boolean };
 }
 
 export function defineOfflineQuery<Arg extends AreaCode | undefined, Data>(
@@ -29,6 +31,10 @@ export function defineOfflineQuery<Arg extends AreaCode | undefined, Data>(
     areaCode: arg,
     subscribe: () => endpoint.initiate(arg),
     selectData: (state) => selectResult(state).data,
+    selectHasFailed(state) {
+      const { data, isError } = selectResult(state);
+      return isError && data === undefined;
+    },
     // `baseApi` has no static knowledge of injected endpoints, hence the cast.
     restoreData: (value) =>
       baseApi.util.upsertQueryEntries([{ endpointName: endpoint.name, arg, value } as never]),

@@ -1,22 +1,34 @@
-import { sortTargetAreasFirst } from '@droplight/core/rules/areas';
 import { accountApi } from '../api/accountApi';
 import { baseApi, LEARNER_TAGS } from '../api/baseApi';
 import { flushQueue } from '../queue/flushQueue';
 import { selectPendingCount } from '../queue/queueSlice';
 import { selectProfileId } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
+import type { OfflineQuery } from './defineOfflineQuery';
 import { OFFLINE_QUERIES } from './offlineQueries';
 
-/** Downloads whatever is not cached, target areas first. Sign-out ends the subscriptions. */
+/**
+ * Downloads whatever is not cached. Other areas wait until the target areas are done, so that they
+ * do not compete for a weak signal. Sign-out ends the subscriptions.
+ */
 export function subscribeToOfflineQueries(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { data: profile } = await dispatch(accountApi.endpoints.getProfile.initiate());
-    if (!selectProfileId(getState())) return;
-
-    for (const areaCode of [undefined, ...sortTargetAreasFirst(profile?.targetAreas ?? [])]) {
-      const queries = OFFLINE_QUERIES.filter((query) => query.areaCode === areaCode);
-      for (const query of queries) dispatch(query.subscribe());
+    const profileId = selectProfileId(getState());
+    async function subscribeAll(queries: OfflineQuery[]): Promise<void> {
+      if (selectProfileId(getState()) !== profileId) return;
+      await Promise.all(queries.map((query) => dispatch(query.subscribe())));
     }
+
+    const { data: profile } = await dispatch(accountApi.endpoints.getProfile.initiate());
+    // A cached query is never deferred: without a subscriber, its data would be evicted.
+    const deferredQueries = OFFLINE_QUERIES.filter(
+      (query) =>
+        query.areaCode !== undefined &&
+        !profile?.targetAreas.includes(query.areaCode) &&
+        query.selectData(getState()) === undefined,
+    );
+    await subscribeAll(OFFLINE_QUERIES.filter((query) => !deferredQueries.includes(query)));
+    await subscribeAll(deferredQueries);
   };
 }
 

@@ -1,4 +1,5 @@
 import type { DeviceStorage } from '../../services/deviceStorage';
+import { createChunkedStorage } from './chunkedStorage';
 
 /** Immutable JSON values by key. A value is rewritten only when its reference changes. */
 export type StoredEntries = Map<string, unknown>;
@@ -8,6 +9,7 @@ export interface Persistence {
   open(profileId: string, restore: (entries: StoredEntries) => void): Promise<void>;
   /** Writes pending changes. Never rejects: a failed write is reported and retried later. */
   flush(): Promise<void>;
+  /** Stops mirroring. Erasing also works after an earlier `close` that kept the data. */
   close(options: { shouldErase: boolean }): Promise<void>;
 }
 
@@ -18,11 +20,22 @@ interface PersistenceCallbacks {
 
 const STORAGE_FORMAT_VERSION = 1;
 
+/** Returns undefined for a corrupt entry, so that it cannot prevent the others from loading. */
+function parseEntry(json: string | null): unknown {
+  try {
+    return json === null ? undefined : JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
 export function createPersistence(
-  storage: DeviceStorage,
+  deviceStorage: DeviceStorage,
   callbacks: PersistenceCallbacks,
 ): Persistence {
+  const storage = createChunkedStorage(deviceStorage);
   let activePrefix: string | null = null;
+  let lastOpenedPrefix: string | null = null;
   let writtenEntries: StoredEntries = new Map();
   let lastWrite = Promise.resolve();
   let isWriteScheduled = false;
@@ -73,15 +86,17 @@ export function createPersistence(
       const stored = await storage.readEntries(await listKeys(prefix));
       writtenEntries = new Map();
       for (const [key, json] of Object.entries(stored)) {
-        if (json !== null) writtenEntries.set(key.slice(prefix.length), JSON.parse(json));
+        const value = parseEntry(json);
+        if (value !== undefined) writtenEntries.set(key.slice(prefix.length), value);
       }
       restore(writtenEntries);
       activePrefix = prefix;
+      lastOpenedPrefix = prefix;
     },
 
     async close({ shouldErase }) {
       await flush();
-      const prefix = activePrefix;
+      const prefix = lastOpenedPrefix;
       activePrefix = null;
       await lastWrite;
       if (shouldErase && prefix !== null) await storage.removeEntries(await listKeys(prefix));

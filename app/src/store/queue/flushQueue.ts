@@ -1,37 +1,97 @@
-import { isRetryable, toRequestError } from '../../services/requestError';
+import type { CardReviewList } from '@droplight/core/contract/flashcards';
+import { indexBy } from '@droplight/core/rules/collections';
+import { MAX_REVIEWS_PER_REQUEST } from '@droplight/core/rules/flashcards';
+import { isRetryable, toRequestError, type RequestError } from '../../services/requestError';
 import { baseApi } from '../api/baseApi';
+import { cacheCardReviews } from '../api/flashcardsApi';
 import { flushFinished, flushStarted } from '../connectionSlice';
-import type { AppThunk } from '../types';
-import { selectPendingItems, writeRefused, writeRemoved, type QueueItem } from './queueSlice';
-import { planWrite } from './writes';
+import { selectProfileId } from '../session/sessionSlice';
+import type { AppThunk, RootState, ThunkExtra } from '../types';
+import {
+  selectPendingCount,
+  selectPendingItems,
+  writesRefused,
+  writesRemoved,
+  type QueueItem,
+} from './queueSlice';
+import { createRequest, listAffectedTags } from './writes';
 
-/** Resolves to false if the item must be sent again later. */
-function sendItem(item: QueueItem): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { http }) => {
-    const { request, invalidatedTags } = planWrite(item.write);
+/** The latest flush of each store. */
+const latestFlushes = new WeakMap<ThunkExtra, Promise<void>>();
+
+function isCardReview({ write }: QueueItem): boolean {
+  return write.kind === 'reviewCard';
+}
+
+/** Returns the leading card reviews, up to `maxSize`, or else the first pending item alone. */
+function selectNextBatch(state: RootState, maxSize: number): QueueItem[] {
+  const items = selectPendingItems(state).slice(0, maxSize);
+  const otherWriteIndex = items.findIndex((item) => !isCardReview(item));
+  return otherWriteIndex === -1 ? items : items.slice(0, Math.max(otherWriteIndex, 1));
+}
+
+/** Resolves to the error, or to null once `batch` is acknowledged and removed from the queue. */
+function sendBatch(batch: QueueItem[]): AppThunk<Promise<RequestError | null>> {
+  return async (dispatch, getState, { http }) => {
+    const profileId = selectProfileId(getState());
     try {
-      await http.send(request);
-      dispatch(writeRemoved(item));
+      const reply = await http.send(createRequest(batch.map(({ write }) => write)));
+      // After a sign-out, the store may hold another learner's data.
+      if (selectProfileId(getState()) !== profileId) return null;
+      if (batch.every(isCardReview)) dispatch(cacheCardReviews(reply as CardReviewList));
+      dispatch(writesRemoved(batch));
+      return null;
     } catch (cause) {
-      const error = toRequestError(cause);
-      if (isRetryable(error)) return false;
-      dispatch(writeRefused({ ...item, refusal: error.message }));
+      return toRequestError(cause);
     }
-    dispatch(baseApi.util.invalidateTags(invalidatedTags));
-    return true;
   };
 }
 
-/** Sends pending writes in order, stopping at the first retryable failure. Never rejects. */
-export function flushQueue(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (getState().connection.isFlushing) return;
-    dispatch(flushStarted());
-
-    let [item] = selectPendingItems(getState());
-    while (item && (await dispatch(sendItem(item)))) {
-      [item] = selectPendingItems(getState());
+/** Skips queries that a pending write also affects: reloading would undo its local effect. */
+function reloadAffectedQueries(sentItems: QueueItem[]): AppThunk {
+  return (dispatch, getState) => {
+    const sentTags = sentItems.flatMap(({ write }) => listAffectedTags(write));
+    const tagsByKey = indexBy(sentTags, (tag) => JSON.stringify(tag));
+    for (const { write } of selectPendingItems(getState())) {
+      for (const tag of listAffectedTags(write)) tagsByKey.delete(JSON.stringify(tag));
     }
-    dispatch(flushFinished({ didFail: item !== undefined }));
+    dispatch(baseApi.util.invalidateTags([...tagsByKey.values()]));
+  };
+}
+
+function sendPendingWrites(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(flushStarted());
+    const sentItems: QueueItem[] = [];
+    let maxBatchSize = MAX_REVIEWS_PER_REQUEST;
+
+    while (selectPendingCount(getState()) > 0) {
+      const batch = selectNextBatch(getState(), maxBatchSize);
+      const error = await dispatch(sendBatch(batch));
+      if (error && isRetryable(error)) break;
+      sentItems.push(...batch);
+
+      if (error && batch.length > 1) {
+        // The server refuses a batch as a whole. Halving it isolates the item at fault.
+        maxBatchSize = Math.ceil(batch.length / 2);
+      } else if (error) {
+        dispatch(writesRefused({ items: batch, refusal: error.message }));
+        maxBatchSize = MAX_REVIEWS_PER_REQUEST;
+      }
+    }
+
+    dispatch(reloadAffectedQueries(sentItems));
+    dispatch(flushFinished({ didFail: selectPendingCount(getState()) > 0 }));
+  };
+}
+
+/**
+ * Sends pending writes in order, stopping at the first retryable failure. If a flush is already
+ * running, waits for that one. Never rejects.
+ */
+export function flushQueue(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, extra) => {
+    if (!getState().connection.isFlushing) latestFlushes.set(extra, dispatch(sendPendingWrites()));
+    await latestFlushes.get(extra);
   };
 }

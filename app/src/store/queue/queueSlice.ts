@@ -1,3 +1,4 @@
+import { groupBy } from '@droplight/core/rules/collections';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getWriteKey, type QueuedWrite } from './writes';
 
@@ -22,16 +23,26 @@ export const queueSlice = createSlice({
     writeQueued(state, { payload }: PayloadAction<QueueItem>) {
       state[getWriteKey(payload.write)] = payload;
     },
-    writeRemoved(state, { payload }: PayloadAction<QueueItem>) {
-      if (isCurrent(state, payload)) delete state[getWriteKey(payload.write)];
+    writesRemoved(state, { payload }: PayloadAction<QueueItem[]>) {
+      for (const item of payload) {
+        if (isCurrent(state, item)) delete state[getWriteKey(item.write)];
+      }
     },
-    writeRefused(state, { payload }: PayloadAction<Required<QueueItem>>) {
-      if (isCurrent(state, payload)) state[getWriteKey(payload.write)] = payload;
+    writesRefused(state, { payload }: PayloadAction<{ items: QueueItem[]; refusal: string }>) {
+      const { items, refusal } = payload;
+      for (const item of items) {
+        if (isCurrent(state, item)) state[getWriteKey(item.write)] = { ...item, refusal };
+      }
+    },
+    writesRetried(state, { payload }: PayloadAction<QueueItem[]>) {
+      for (const { refusal: _refusal, ...item } of payload) {
+        if (isCurrent(state, item)) state[getWriteKey(item.write)] = item;
+      }
     },
   },
 });
 
-export const { writeQueued, writeRemoved, writeRefused } = queueSlice.actions;
+export const { writeQueued, writesRemoved, writesRefused, writesRetried } = queueSlice.actions;
 
 interface StateWithQueue {
   queue: QueueState;
@@ -52,6 +63,16 @@ export const selectRefusedItems = createSelector([selectQueueItems], (items) =>
 export function selectPendingCount(state: StateWithQueue): number {
   return selectPendingItems(state).length;
 }
+
+/** Groups the writes of one test, which share its id and which the learner sees as one item. */
+export function groupBySubject(items: QueueItem[]): QueueItem[][] {
+  return [...groupBy(items, ({ write }) => write.id).values()];
+}
+
+export const selectBacklogCount = createSelector(
+  [selectPendingItems],
+  (items) => groupBySubject(items).length,
+);
 
 export function selectIsWritePending(
   state: StateWithQueue,
