@@ -22,7 +22,7 @@ const selectAction = ({ areas = [], ...state }) =>
     dueCardCount: 0,
     missedCountByArea: {},
     targetAreas: ['A5', 'A6'],
-    analysis: { areas, recommendations: [] },
+    areaAccuracies: areas,
     ...state,
   });
 

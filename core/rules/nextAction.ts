@@ -1,4 +1,4 @@
-import type { Analysis } from '../contract/analysis.ts';
+import type { AreaAccuracy } from '../contract/analysis.ts';
 import type { AreaCode } from './areas.ts';
 
 export type NextAction<Test> =
@@ -14,7 +14,7 @@ interface StudyState<Test> {
   missedCountByArea: Partial<Record<AreaCode, number>>;
   /** Must not be empty. */
   targetAreas: readonly AreaCode[];
-  analysis: Analysis;
+  areaAccuracies: readonly AreaAccuracy[];
 }
 
 /** Returns the first of `areaCodes` with the highest priority. */
@@ -25,7 +25,10 @@ function selectArea(
   return areaCodes.reduce((best, code) => (getPriority(code) > getPriority(best) ? code : best));
 }
 
-function selectPractice(targetAreas: readonly AreaCode[], { areas }: Analysis): NextAction<never> {
+function selectPractice(
+  targetAreas: readonly AreaCode[],
+  areas: readonly AreaAccuracy[],
+): NextAction<never> {
   const [weakest] = areas
     .filter(({ areaCode }) => targetAreas.includes(areaCode))
     .flatMap(({ areaCode, focusAreas }) => focusAreas.map((focus) => ({ ...focus, areaCode })))
@@ -52,7 +55,7 @@ export function selectNextAction<Test extends { deadlineAt: string | null }>({
   dueCardCount,
   missedCountByArea,
   targetAreas,
-  analysis,
+  areaAccuracies,
 }: StudyState<Test>): NextAction<Test> {
   const test = openTests.find(({ deadlineAt }) => deadlineAt !== null) ?? openTests[0];
   if (test) return { type: 'resume', test };
@@ -63,5 +66,5 @@ export function selectNextAction<Test extends { deadlineAt: string | null }>({
   const missedCount = countMisses(areaCode);
   if (missedCount > 0) return { type: 'misses', areaCode, missedCount };
 
-  return selectPractice(targetAreas, analysis);
+  return selectPractice(targetAreas, areaAccuracies);
 }

@@ -1,10 +1,10 @@
+import { ProgressScreen } from '../../screens/Progress/Progress';
 import type { ScreenGroup } from '../routes';
 
 export type ProgressRoutes = {
   Progress: undefined;
 };
 
-// PLACEHOLDER
 export const PROGRESS_SCREENS: ScreenGroup<ProgressRoutes> = {
-  Progress: () => null,
+  Progress: ProgressScreen,
 };

@@ -5,6 +5,7 @@ import { TopBar } from '../../components/molecules';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useGetProfileQuery } from '../../store/api/accountApi';
 import { GUTTER, MIN_TOUCH_TARGET } from '../../theme';
+import { StreakPill } from './StreakPill';
 
 export function TabHeader(): ReactElement {
   const navigation = useStackNavigation();
@@ -13,16 +14,19 @@ export function TabHeader(): ReactElement {
     <TopBar>
       <Row gap={10} style={styles.row}>
         <BrandMark size={34} />
-        <AppText variant="title" maxFontSizeMultiplier={1.2} isFlexible>
+        <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} isFlexible>
           Droplight
         </AppText>
-        <Touchable
-          aria-label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-          style={styles.avatar}
-        >
-          <Avatar name={profile?.displayName ?? ''} />
-        </Touchable>
+        <Row>
+          <StreakPill />
+          <Touchable
+            aria-label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+            style={styles.avatar}
+          >
+            <Avatar name={profile?.displayName ?? ''} />
+          </Touchable>
+        </Row>
       </Row>
     </TopBar>
   );

@@ -1,0 +1,106 @@
+import type { AreaCode } from '@droplight/core/rules/areas';
+import { WARMUP_LENGTH } from '@droplight/core/rules/questionSelection';
+import { formatCount } from '@droplight/core/rules/text';
+import type { ReactElement } from 'react';
+import {
+  AppText,
+  Button,
+  Column,
+  IconTile,
+  Row,
+  type IconName,
+} from '../../../../components/atoms';
+import { formatAttemptTitle } from '../../../../formatting/attempts';
+import { useAreas } from '../../../../hooks/useAreas';
+import { useStackNavigation } from '../../../../hooks/useStackNavigation';
+import type { ToneName } from '../../../../theme';
+import { useTestLauncher } from '../../../shared/tests/useTestLauncher';
+import { useNextAction } from '../hooks/useNextAction';
+
+interface ActionContent {
+  icon: IconName;
+  tone: ToneName;
+  title: string;
+  detail: string;
+  buttonLabel: string;
+  onPress: () => void;
+}
+
+function useActionContent(targetAreas: AreaCode[]): ActionContent {
+  const navigation = useStackNavigation();
+  const { resumeAttempt, startPractice } = useTestLauncher();
+  const areas = useAreas();
+  const action = useNextAction(targetAreas);
+
+  function formatArea(areaCode: AreaCode): string {
+    return `${areaCode} · ${areas.find(({ code }) => code === areaCode)?.name}`;
+  }
+
+  switch (action.type) {
+    case 'resume':
+      return {
+        icon: action.test.deadlineAt ? 'clock' : 'play',
+        tone: action.test.areaCode,
+        title: `Finish your ${formatAttemptTitle(action.test)}`,
+        detail: action.test.deadlineAt ? 'Its clock is running.' : 'Your answers are saved.',
+        buttonLabel: 'Pick up where I left off',
+        onPress: () => resumeAttempt(action.test.id),
+      };
+    case 'due_cards':
+      return {
+        icon: 'cards',
+        tone: 'A7',
+        title: `${formatCount(action.cardCount, 'card is', 'cards are')} due`,
+        detail: 'A quick review now makes it stick.',
+        buttonLabel: 'Review due cards',
+        onPress: () => navigation.navigate('FlashcardDeck', {}),
+      };
+    case 'misses':
+      return {
+        icon: action.areaCode,
+        tone: action.areaCode,
+        title: formatArea(action.areaCode),
+        detail: `${formatCount(action.missedCount, 'missed question')} to get right.`,
+        buttonLabel: 'Work on my misses',
+        onPress: () => startPractice(action.areaCode, { type: 'missed' }),
+      };
+    case 'weak_focus_area':
+      return {
+        icon: action.areaCode,
+        tone: action.areaCode,
+        title: `${action.areaCode} · ${action.name}`,
+        detail: 'Your weakest spot right now.',
+        buttonLabel: 'Start a focus test',
+        onPress: () =>
+          startPractice(action.areaCode, { type: 'focus_area', focusAreaId: action.focusAreaId }),
+      };
+    case 'warmup':
+      return {
+        icon: action.areaCode,
+        tone: action.areaCode,
+        title: formatArea(action.areaCode),
+        detail: `${WARMUP_LENGTH} questions, no timer.`,
+        buttonLabel: 'Start a warm-up',
+        onPress: () => startPractice(action.areaCode, null),
+      };
+  }
+}
+
+export function NextActionPanel({ targetAreas }: { targetAreas: AreaCode[] }): ReactElement {
+  const { icon, tone, title, detail, buttonLabel, onPress } = useActionContent(targetAreas);
+  return (
+    <Column gap={14}>
+      <Row gap={12}>
+        <IconTile icon={icon} tone={tone} size={52} />
+        <Column isFlexible gap={1}>
+          <AppText variant="label" color="link">
+            Next five minutes
+          </AppText>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="caption">{detail}</AppText>
+        </Column>
+      </Row>
+      <Button label={buttonLabel} trailingIcon="arrowRight" onPress={onPress} />
+    </Column>
+  );
+}

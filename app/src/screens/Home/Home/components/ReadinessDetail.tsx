@@ -1,0 +1,71 @@
+import type { AreaProgress } from '@droplight/core/contract/progress';
+import { calculatePercent } from '@droplight/core/rules/marking';
+import { CARD_WEIGHT_PCT, TEST_WEIGHT_PCT } from '@droplight/core/rules/readiness';
+import type { ReactElement } from 'react';
+import { AppText, Button, Column, Row, ScoreRing } from '../../../../components/atoms';
+import { LabeledBar } from '../../../../components/molecules';
+import { formatPercent } from '../../../../formatting/percent';
+import { useArea } from '../../../../hooks/useAreas';
+import { useStackNavigation } from '../../../../hooks/useStackNavigation';
+import { useTestLauncher } from '../../../shared/tests/useTestLauncher';
+import { formatReadinessLabel } from './ReadinessCell';
+
+function formatBasis({ fullTestCount, scores }: AreaProgress): string {
+  if (scores.length === 0) return 'Warm up, then take a full test to get your number.';
+  if (fullTestCount === 0) return 'Take a full test to get your number.';
+  const tests = fullTestCount === 1 ? 'full test' : `last ${fullTestCount} full tests`;
+  return `${TEST_WEIGHT_PCT}% comes from your ${tests} and ${CARD_WEIGHT_PCT}% from cards.`;
+}
+
+/** One area's readiness, its two parts, and the action that raises each part. */
+export function ReadinessDetail({ area }: { area: AreaProgress }): ReactElement {
+  const { areaCode, readinessPct, fullTestMeanPct, masteredCardCount, cardCount } = area;
+  const navigation = useStackNavigation();
+  const launcher = useTestLauncher();
+  const areaName = useArea(areaCode)?.name;
+  const testAction =
+    area.scores.length === 0
+      ? { label: 'Warm up', onPress: () => launcher.startPractice(areaCode, null) }
+      : { label: 'Full test', onPress: () => launcher.requestFullTest(areaCode) };
+
+  return (
+    <Column gap={12}>
+      <AppText variant="strong">{`${areaCode} · ${areaName}`}</AppText>
+      <Row gap={16}>
+        <ScoreRing
+          size={90}
+          color={areaCode}
+          percent={readinessPct ?? 0}
+          value={formatPercent(readinessPct)}
+          caption={readinessPct === null ? undefined : 'ready'}
+          accessibleLabel={formatReadinessLabel(area)}
+        />
+        <Column isFlexible gap={14}>
+          <LabeledBar
+            label="Test average"
+            valueText={formatPercent(fullTestMeanPct)}
+            percent={fullTestMeanPct ?? 0}
+            color={areaCode}
+          />
+          <LabeledBar
+            label="Cards learned"
+            valueText={`${masteredCardCount}/${cardCount}`}
+            percent={calculatePercent(masteredCardCount, cardCount)}
+            color={areaCode}
+          />
+        </Column>
+      </Row>
+      <AppText variant="caption">{formatBasis(area)}</AppText>
+      <Row gap={8}>
+        <Button {...testAction} variant="soft" isFlexible />
+        <Button
+          label="Study cards"
+          variant="neutral"
+          isFlexible
+          onPress={() => navigation.navigate('FlashcardDeck', { areaCode })}
+        />
+      </Row>
+      {launcher.dialog}
+    </Column>
+  );
+}
