@@ -52,7 +52,6 @@ const runSummarySchema = z.object({
   areaCode: areaCodeSchema,
   title: z.string(),
   status: z.enum(['in_progress', 'grading', 'graded', 'grade_failed']),
-  stepCount: countSchema,
   grade: countSchema.nullable(),
 });
 

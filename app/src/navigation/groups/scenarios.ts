@@ -1,10 +1,16 @@
+import { ScenarioBriefingScreen } from '../../screens/Scenarios/ScenarioBriefing';
+import { ScenarioFeedbackScreen } from '../../screens/Scenarios/ScenarioFeedback';
+import { ScenarioRunnerScreen } from '../../screens/Scenarios/ScenarioRunner';
 import type { ScreenGroup } from '../routes';
 
 export type ScenarioRoutes = {
-  ScenarioRunner: { scenarioId: string };
+  ScenarioBriefing: { scenarioId: string };
+  ScenarioRunner: { runId: string };
+  ScenarioFeedback: { runId: string };
 };
 
-// PLACEHOLDER
 export const SCENARIO_SCREENS: ScreenGroup<ScenarioRoutes> = {
-  ScenarioRunner: () => null,
+  ScenarioBriefing: ScenarioBriefingScreen,
+  ScenarioRunner: ScenarioRunnerScreen,
+  ScenarioFeedback: ScenarioFeedbackScreen,
 };

@@ -15,7 +15,7 @@ export interface RunKey {
 export type RunSummaryRow = Pick<
   RunRow,
   'id' | 'scenarioId' | 'revisionId' | 'isDaily' | 'status' | 'grade' | 'createdAt'
-> & { stepCount: number };
+>;
 
 export interface ScenarioStats {
   scenarioId: string;
@@ -80,9 +80,8 @@ function listNewestRuns(
   limit: number,
 ): Promise<RunSummaryRow[]> {
   const { id, scenarioId, revisionId, isDaily, status, grade, createdAt } = scenarioRuns;
-  const stepCount = sql<number>`jsonb_array_length(${scenarioRuns.stepsTaken})`;
   return db
-    .select({ id, scenarioId, revisionId, isDaily, status, grade, createdAt, stepCount })
+    .select({ id, scenarioId, revisionId, isDaily, status, grade, createdAt })
     .from(scenarioRuns)
     .where(and(eq(scenarioRuns.profileId, profileId), condition))
     .orderBy(desc(createdAt), desc(id))

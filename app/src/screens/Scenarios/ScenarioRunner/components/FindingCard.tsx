@@ -1,0 +1,28 @@
+import type { TakenStep } from '@droplight/core/contract/scenarios';
+import { quoteText } from '@droplight/core/rules/gradeWording';
+import { memo, type ReactElement } from 'react';
+import { AppText, Card } from '../../../../components/atoms';
+import { InsetPanel } from '../../../../components/molecules';
+import { FigureView } from '../../../../components/organisms';
+import { StepHeading } from '../../components/StepHeading';
+
+export const FindingCard = memo(function FindingCard({
+  index,
+  step,
+}: {
+  index: number;
+  step: TakenStep;
+}): ReactElement {
+  return (
+    <Card role="article" aria-label={`Step ${index + 1}`}>
+      <StepHeading index={index} test={step} tone="primary" />
+      {step.justification !== '' && (
+        <AppText variant="caption">{`Your reason: ${quoteText(step.justification)}`}</AppText>
+      )}
+      <InsetPanel title="Finding">
+        <AppText variant="option">{step.finding}</AppText>
+      </InsetPanel>
+      {step.figure && <FigureView figure={step.figure} />}
+    </Card>
+  );
+});
