@@ -1,10 +1,10 @@
+import { PaywallScreen } from '../../screens/Billing/Paywall';
 import type { ScreenGroup } from '../routes';
 
 export type BillingRoutes = {
   Paywall: { reason?: 'full_tests' | 'cases' };
 };
 
-// PLACEHOLDER
 export const BILLING_SCREENS: ScreenGroup<BillingRoutes> = {
-  Paywall: () => null,
+  Paywall: PaywallScreen,
 };
