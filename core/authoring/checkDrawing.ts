@@ -1,5 +1,6 @@
 import { DOMParser, onWarningStopParsing, type Element, type Node } from '@xmldom/xmldom';
 import { DRAWING_PALETTE } from '../rules/drawingPalette.ts';
+import { normalizeText } from '../rules/text.ts';
 import { createError, type ContentProblem } from './problems.ts';
 
 export const MAX_DRAWING_LENGTH = 30_000;
@@ -10,7 +11,7 @@ const ALLOWED_ELEMENTS = new Set(
   'svg g path line polyline polygon rect circle ellipse text tspan'.split(' '),
 );
 const ALLOWED_ATTRIBUTES = new Set(
-  `xmlns viewBox d x y x1 y1 x2 y2 cx cy r rx ry dx dy width height points transform
+  `xmlns version viewBox d x y x1 y1 x2 y2 cx cy r rx ry dx dy width height points transform
    fill fill-rule fill-opacity opacity stroke stroke-width stroke-opacity stroke-linecap
    stroke-linejoin stroke-dasharray stroke-dashoffset font-size font-weight text-anchor`.split(
     /\s+/,
@@ -64,4 +65,15 @@ function listDrawingErrors(svg: string): string[] {
 
 export function checkDrawing(svg: string): ContentProblem[] {
   return [...new Set(listDrawingErrors(svg))].map((message) => createError('svg', message));
+}
+
+/**
+ * Removes the XML declaration and comments that drawing programs add, and uppercases hex colors.
+ * This is not a sanitizer: pass the result to `checkDrawing`.
+ */
+export function normalizeDrawing(svg: string): string {
+  return normalizeText(svg)
+    .replace(/^<\?xml [^>]*\?>|<!--[^<>]*-->/g, '')
+    .replace(/#[0-9a-f]{6}(?=["'])/gi, (color) => color.toUpperCase())
+    .trim();
 }

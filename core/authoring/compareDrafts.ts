@@ -1,5 +1,4 @@
 import { OPTION_LETTERS } from '../rules/questionFormat.ts';
-import type { Draft } from './drafts.ts';
 import { getFieldLabel } from './fieldLabels.ts';
 
 export interface FieldChange {
@@ -31,8 +30,8 @@ function listFieldTexts(container: object, pathPrefix = ''): [string, string][] 
   });
 }
 
-/** Lists the fields that differ between two drafts, with both values as text. */
-export function compareDrafts(before: Draft, after: Draft): FieldChange[] {
+/** Lists the fields that differ between two drafts, valid or not, with both values as text. */
+export function compareDrafts(before: object, after: object): FieldChange[] {
   const beforeTexts = new Map(listFieldTexts(before));
   const afterTexts = new Map(listFieldTexts(after));
   return [...new Set([...afterTexts.keys(), ...beforeTexts.keys()])]

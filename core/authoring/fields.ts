@@ -9,3 +9,10 @@ export const contentKeySchema = z
 export const focusAreaCodeSchema = z.string().regex(/^A[1-8]\.[A-Z]$/, 'Use a code such as A5.C.');
 
 export const difficultySchema = z.int().min(1).max(5);
+
+export const DEFAULT_DIFFICULTY = 3;
+
+/** Returns the start of a generated key: "a5-c-" for "A5.C". */
+export function getKeyPrefix(focusAreaCode: string): string {
+  return `${focusAreaCode.toLowerCase().replace('.', '-')}-`;
+}

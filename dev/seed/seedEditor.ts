@@ -1,7 +1,11 @@
 import type { ServerContext } from '@droplight/server/context';
+import { findEditor } from '@droplight/server/features/editors/queries';
+import { setEditorPassword } from '@droplight/server/features/editors/setEditorPassword';
 
-// PLACEHOLDER
+/** Leaves an existing account alone, so that a restart does not end its sessions. */
 export async function seedEditor(
-  _context: ServerContext,
-  _login: { email: string; password: string },
-): Promise<void> {}
+  context: ServerContext,
+  { email, password }: { email: string; password: string },
+): Promise<void> {
+  if (!(await findEditor(context.db, email))) await setEditorPassword(context, email, password);
+}

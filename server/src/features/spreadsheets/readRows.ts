@@ -1,0 +1,119 @@
+import { MAX_IMPORT_ROWS } from '@droplight/core/contract/admin/spreadsheets';
+import { normalizeText } from '@droplight/core/rules/text';
+import { ApiError } from '../../http/apiError.ts';
+import { unescapeCell } from './cellEscaping.ts';
+import { REQUIRED_COLUMNS, type Cells, type Column } from './columns.ts';
+import { readDelimitedText } from './readDelimitedText.ts';
+import { readWorkbook } from './readWorkbook.ts';
+import {
+  createFileError,
+  isHeaderRow,
+  mapHeadings,
+  MAX_HEADER_ROW_NUMBER,
+  type CellValue,
+  type Sheet,
+} from './sheet.ts';
+
+export interface SpreadsheetFile {
+  name: string;
+  bytes: Buffer;
+}
+
+export interface SourceRow {
+  location: string;
+  cells: Cells;
+  errors: string[];
+  warnings: string[];
+}
+
+interface Table extends Sheet {
+  headerIndex: number;
+  headings: string[];
+  /** By cell index; undefined for a column that is not ours. */
+  columns: (Column | undefined)[];
+}
+
+function toText(value: CellValue | undefined): string {
+  return unescapeCell(normalizeText(String(value ?? '')).replace(/\r\n?/g, '\n'));
+}
+
+function findTable(sheet: Sheet): Table | null {
+  const headerIndex = sheet.rows.slice(0, MAX_HEADER_ROW_NUMBER).findIndex(isHeaderRow);
+  const headings = sheet.rows[headerIndex]?.map(toText);
+  if (!headings) return null;
+
+  const columns = mapHeadings(headings);
+  const headerName = sheet.name ? `The header row of sheet "${sheet.name}"` : 'The header row';
+  const missing = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
+  if (missing.length > 0)
+    throw createFileError(`${headerName} has no column for: ${missing.join(', ')}.`);
+  const repeated = columns.find((column, index) => column && columns.indexOf(column) < index);
+  if (repeated) throw createFileError(`${headerName} has two columns for ${repeated}. Remove one.`);
+  return { ...sheet, headerIndex, headings, columns };
+}
+
+function readRow(values: CellValue[], columns: Table['columns'], location: string): SourceRow {
+  const row: SourceRow = { location, cells: {}, errors: [], warnings: [] };
+  for (const [index, column] of columns.entries()) {
+    if (!column) continue;
+    const value = values[index];
+    row.cells[column] = toText(value);
+    if (value instanceof Date) {
+      row.errors.push(
+        `The spreadsheet turned the cell under ${column} into a date or time. Format it as Text and type it again.`,
+      );
+    } else if (typeof value === 'number' && !Number.isInteger(value)) {
+      row.warnings.push(
+        `The cell under ${column} holds the number ${value}. If your sheet shows it another way, such as a percentage, format it as Text and type it again.`,
+      );
+    }
+  }
+  if (values.slice(columns.length).some((value) => toText(value) !== '')) {
+    row.errors.push(
+      'This row has more cells than the header. Remove the extra cells, or put quotation marks around text that holds the separator.',
+    );
+  }
+  return row;
+}
+
+function readTable({ name, rows, headerIndex, columns }: Table, isOnlyTable: boolean): SourceRow[] {
+  return rows.flatMap((values, index) => {
+    const isData = index > headerIndex && values.some((value) => toText(value) !== '');
+    if (!isData || isHeaderRow(values)) return [];
+    return readRow(values, columns, isOnlyTable ? `Row ${index + 1}` : `${name}, row ${index + 1}`);
+  });
+}
+
+function describeIgnoredParts(sheets: Sheet[], tables: Table[]): string[] {
+  const ignoredSheets = sheets.filter(
+    (sheet) => sheet.rows.length > 0 && !tables.some(({ name }) => name === sheet.name),
+  );
+  const ignoredHeadings = tables.flatMap(({ headings, columns }) =>
+    headings.filter((heading, index) => heading !== '' && !columns[index]),
+  );
+  return [
+    ...ignoredSheets.map(({ name }) => `The sheet "${name}" has no header row and is ignored.`),
+    ...[...new Set(ignoredHeadings)].map((heading) => `The column "${heading}" is ignored.`),
+  ];
+}
+
+/** Reads the data rows of every sheet that has a header row. Throws a 4xx for an unusable file. */
+export async function readRows({
+  name,
+  bytes,
+}: SpreadsheetFile): Promise<{ rows: SourceRow[]; warnings: string[] }> {
+  const sheets = /\.xlsx$/i.test(name) ? await readWorkbook(bytes) : [readDelimitedText(bytes)];
+  const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []);
+  if (tables.length === 0) {
+    throw createFileError(
+      `No header row found. Add a row that names the columns: ${REQUIRED_COLUMNS.join(', ')}.`,
+    );
+  }
+
+  const rows = tables.flatMap((table) => readTable(table, tables.length === 1));
+  if (rows.length > MAX_IMPORT_ROWS) {
+    const message = `That file has over ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it into smaller files.`;
+    throw new ApiError(413, 'too_large', message);
+  }
+  return { rows, warnings: describeIgnoredParts(sheets, tables) };
+}
