@@ -1,5 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type { DevServer } from '../server/startDevServer.ts';
+import { startSparring } from './sparringOpponent.ts';
 
-// PLACEHOLDER
-export function registerSparringControls(_app: FastifyInstance, _server: DevServer): void {}
+export function registerSparringControls(app: FastifyInstance, server: DevServer): void {
+  for (const action of ['find', 'code', 'join']) {
+    app.post(`/sparring/${action}`, ({ body }) =>
+      startSparring(server, `/matches/${action}`, body),
+    );
+  }
+}
