@@ -1,0 +1,14 @@
+<resources>
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/launch_background</item>
+        <!-- Colors the date and time dialogs, the text cursor and the selection handles. -->
+        <item name="colorAccent">@color/accent</item>
+    </style>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:navigationBarColor">@color/launch_background</item>
+        <item name="android:statusBarColor">@color/launch_background</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
+</resources>
