@@ -1,6 +1,7 @@
 import { countWhere } from '../rules/collections.ts';
 import { isMatchEligible, OPTION_LETTERS, TECHNICIAN_OPTIONS } from '../rules/questionFormat.ts';
 import type { AreaContent } from './areaContent.ts';
+import { getPoolTargets } from './poolTargets.ts';
 import type { AuthoredQuestion } from './questionSchema.ts';
 
 export interface Metric {
@@ -10,10 +11,6 @@ export interface Metric {
   min: number;
   max: number;
 }
-
-const EXAM_FORM_COUNT = 3;
-const PRACTICE_POOL_MULTIPLIER = 2;
-const MIN_PRACTICE_QUESTIONS = 12;
 
 function createCount(name: string, value: number, min: number, max = Infinity): Metric {
   return { name, value, unit: '', min, max };
@@ -92,14 +89,11 @@ function measurePoolSizes({ area, questions, flashcards }: AreaContent): Metric[
     const examCount = countWhere(inFocusArea, ({ pool }) => pool === 'exam');
     const practiceCount = countWhere(inFocusArea, ({ pool }) => pool === 'practice');
     const cardCount = countWhere(flashcards, ({ focusArea }) => focusArea === code);
-    const minPracticeCount = Math.max(
-      MIN_PRACTICE_QUESTIONS,
-      PRACTICE_POOL_MULTIPLIER * questionCount,
-    );
+    const targets = getPoolTargets(questionCount);
     return [
-      createCount(`${code} exam questions`, examCount, EXAM_FORM_COUNT * questionCount),
-      createCount(`${code} practice questions`, practiceCount, minPracticeCount),
-      createCount(`${code} flashcards`, cardCount, questionCount),
+      createCount(`${code} exam questions`, examCount, targets.exam),
+      createCount(`${code} practice questions`, practiceCount, targets.practice),
+      createCount(`${code} flashcards`, cardCount, targets.card),
     ];
   });
 }

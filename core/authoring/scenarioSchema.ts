@@ -3,6 +3,9 @@ import { createTextSchema } from '../contract/common.ts';
 import { authoredFigureSchema } from '../contract/figures.ts';
 import { contentKeySchema, difficultySchema, focusAreaCodeSchema } from './fields.ts';
 
+export const CAUSE_COUNT = { min: 5, max: 7 };
+export const STEP_COUNT = { min: 10, max: 14 };
+
 const phraseSchema = createTextSchema(1, 200);
 const sentenceSchema = createTextSchema(1, 600);
 const paragraphSchema = createTextSchema(1, 2000);
@@ -35,7 +38,7 @@ const authoredStepSchema = z.strictObject({
   role: stepRoleSchema,
   finding: paragraphSchema,
   figure: authoredFigureSchema.optional(),
-  rulesOut: z.array(phraseSchema).max(7),
+  rulesOut: z.array(phraseSchema).max(CAUSE_COUNT.max),
   confirms: z.array(phraseSchema).max(1),
   /** Test ids that must come first. If any is listed, `hazard` applies only when one is skipped. */
   precautions: z.array(contentKeySchema).max(5),
@@ -56,10 +59,10 @@ export const authoredScenarioSchema = z.strictObject({
   complaint: sentenceSchema,
   symptoms: z.array(sentenceSchema).min(1).max(6),
   recentWork: sentenceSchema,
-  causeOptions: z.array(phraseSchema).min(5).max(7),
+  causeOptions: z.array(phraseSchema).min(CAUSE_COUNT.min).max(CAUSE_COUNT.max),
   rootCause: phraseSchema,
-  steps: z.array(authoredStepSchema).min(10).max(14),
-  expertPaths: z.array(z.array(contentKeySchema).min(1).max(14)).min(1).max(5),
+  steps: z.array(authoredStepSchema).min(STEP_COUNT.min).max(STEP_COUNT.max),
+  expertPaths: z.array(z.array(contentKeySchema).min(1).max(STEP_COUNT.max)).min(1).max(5),
   rubricNotes: paragraphSchema,
   repair: paragraphSchema,
   verification: paragraphSchema,

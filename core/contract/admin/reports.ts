@@ -31,5 +31,5 @@ const queuedReportSchema = z.object({
 export const reportPageSchema = createPageSchema(queuedReportSchema);
 
 export type ReportListQuery = z.infer<typeof reportListQuerySchema>;
-export type GradedRun = z.infer<typeof reportedRunSchema>;
+export type ReportedRun = z.infer<typeof reportedRunSchema>;
 export type QueuedReport = z.infer<typeof queuedReportSchema>;

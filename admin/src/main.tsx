@@ -1,0 +1,21 @@
+import './configureZod';
+import './styles/index.css';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { RouterProvider } from 'react-router/dom';
+import { queryClient } from './api/queryClient';
+import { router } from './router';
+import { followSystemTheme } from './styles/theme';
+
+const rootElement = document.getElementById('root');
+if (!rootElement) throw new Error('index.html has no element with id "root"');
+
+followSystemTheme();
+createRoot(rootElement).render(
+  <StrictMode>
+    <QueryClientProvider client={queryClient}>
+      <RouterProvider router={router} />
+    </QueryClientProvider>
+  </StrictMode>,
+);
