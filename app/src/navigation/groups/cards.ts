@@ -1,11 +1,11 @@
-import type { AreaCode } from '@droplight/core/rules/areas';
+import { FlashcardDeckScreen } from '../../screens/Cards/FlashcardDeck';
+import type { DeckFilter } from '../../screens/Cards/shared/useDeck';
 import type { ScreenGroup } from '../routes';
 
 export type CardRoutes = {
-  FlashcardDeck: { areaCode?: AreaCode; focusAreaId?: string };
+  FlashcardDeck: DeckFilter;
 };
 
-// PLACEHOLDER
 export const CARD_SCREENS: ScreenGroup<CardRoutes> = {
-  FlashcardDeck: () => null,
+  FlashcardDeck: FlashcardDeckScreen,
 };

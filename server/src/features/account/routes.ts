@@ -1,4 +1,16 @@
+import { emptyReplySchema } from '@droplight/core/contract/common';
 import type { Feature } from '../../http/feature.ts';
+import { deleteAccount } from './deleteAccount.ts';
 
-// PLACEHOLDER
-export const accountFeature: Feature = {};
+export const accountFeature: Feature = {
+  registerLearnerRoutes(app, context) {
+    app.delete(
+      '/account',
+      { schema: { response: { 200: emptyReplySchema } } },
+      async ({ session }) => {
+        await deleteAccount(context, session.profileId);
+        return {};
+      },
+    );
+  },
+};

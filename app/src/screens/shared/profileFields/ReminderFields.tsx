@@ -5,6 +5,7 @@ import { MessageStrip, PickerField, SwitchRow } from '../../../components/molecu
 import { formatTimeOfDay } from '../../../formatting/dates';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
+import { useNotificationPermission } from './useNotificationPermission';
 
 type ReminderSettings = Pick<EditableProfile, 'reminderOn' | 'reminderTime'>;
 
@@ -13,15 +14,21 @@ interface ReminderFieldsProps {
   onChange: (update: Partial<ReminderSettings>) => void;
 }
 
-/** Turning reminders on asks for permission first, and reports the change only if it is granted. */
+/**
+ * Turning reminders on asks for permission first, and reports the change only if it is granted.
+ * The switch is on only while the account wants reminders and this device allows them.
+ */
 export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactElement {
-  const { reminders, DateTimePicker } = useServices();
+  const { DateTimePicker } = useServices();
+  const permission = useNotificationPermission();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [isDenied, setIsDenied] = useState(false);
+  const [hasRequested, setHasRequested] = useState(false);
+  const isBlocked = permission.isGranted === false;
+  const isActive = value.reminderOn && !isBlocked;
 
   const enable = useAsyncAction(async () => {
-    const isGranted = await reminders.requestPermission();
-    setIsDenied(!isGranted);
+    const isGranted = await permission.request();
+    setHasRequested(true);
     if (isGranted) onChange({ reminderOn: true });
   });
 
@@ -35,10 +42,10 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
       <SwitchRow
         title="Daily reminder"
         detail="One nudge a day, at a time you pick."
-        value={value.reminderOn || enable.isPending}
+        value={isActive || enable.isPending}
         onChange={(isOn) => (isOn ? enable.run() : onChange({ reminderOn: false }))}
       />
-      {isDenied && (
+      {hasRequested && isBlocked && (
         <MessageStrip
           tone="warning"
           icon="bell"
@@ -48,11 +55,11 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
             label="Open system settings"
             variant="outline"
             trailingIcon="external"
-            onPress={() => void reminders.openSystemSettings()}
+            onPress={() => void permission.openSystemSettings()}
           />
         </MessageStrip>
       )}
-      {value.reminderOn && (
+      {isActive && (
         <PickerField
           label="Reminder time"
           icon="clock"

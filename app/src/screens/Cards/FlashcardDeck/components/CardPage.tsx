@@ -1,0 +1,82 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../../components/atoms';
+import { ScreenLayout, ScreenScroll } from '../../../../components/templates';
+import { reviewCard, type CardResult } from '../../../../store/cards/reviewCard';
+import type { StudyCard } from '../../../../store/cards/selectStudyCards';
+import { useAppDispatch } from '../../../../store/hooks';
+import { CardQuiz } from './CardQuiz';
+import { FlipCard } from './FlipCard';
+import { ScheduleStatus } from './ScheduleStatus';
+
+interface CardPageProps {
+  header: ReactNode;
+  card: StudyCard;
+  result: CardResult | undefined;
+  remainingCount: number;
+  onAnswered: (result: CardResult) => void;
+  onNext: () => void;
+}
+
+/** One card: its concept, its explanation, then its quiz. */
+export function CardPage({
+  header,
+  card,
+  result,
+  remainingCount,
+  onAnswered,
+  onNext,
+}: CardPageProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [step, setStep] = useState<'concept' | 'explanation' | 'quiz'>('concept');
+  // A ref, because a second tap can arrive before the first one has rendered.
+  const isAnsweredRef = useRef(false);
+
+  function handleChoose(chosenIndex: number): void {
+    if (isAnsweredRef.current) return;
+    isAnsweredRef.current = true;
+    void dispatch(reviewCard(card, chosenIndex)).then(onAnswered);
+  }
+
+  if (step === 'quiz') {
+    const footer = (
+      <>
+        <ScheduleStatus card={card} result={result} />
+        {result && (
+          <Button
+            label={remainingCount > 0 ? 'Next card' : 'See how you did'}
+            trailingIcon="arrowRight"
+            onPress={onNext}
+          />
+        )}
+      </>
+    );
+    return (
+      <ScreenLayout header={header} footer={footer}>
+        <CardQuiz card={card} result={result} onChoose={handleChoose} />
+      </ScreenLayout>
+    );
+  }
+
+  const isFlipped = step === 'explanation';
+  const flipCard = (): void => setStep(isFlipped ? 'concept' : 'explanation');
+  const footer = isFlipped ? (
+    <Button label="Take the quiz" trailingIcon="arrowRight" onPress={() => setStep('quiz')} />
+  ) : (
+    <Button label="Flip card" icon="refresh" onPress={flipCard} />
+  );
+  return (
+    <ScreenLayout header={header} footer={footer}>
+      <ScreenScroll contentContainerStyle={styles.content}>
+        <FlipCard
+          card={card}
+          isFlipped={isFlipped}
+          remainingCount={remainingCount}
+          onFlip={flipCard}
+        />
+      </ScreenScroll>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,26 @@
+/** The app's direct dependencies by SPDX license id. A test compares it with their manifests. */
+export const LIBRARIES_BY_LICENSE = {
+  'Apache-2.0': ['@invertase/react-native-apple-authentication', '@notifee/react-native'],
+  MIT: [
+    '@react-native-async-storage/async-storage',
+    '@react-native-community/datetimepicker',
+    '@react-native-community/netinfo',
+    '@react-native-google-signin/google-signin',
+    '@react-navigation/bottom-tabs',
+    '@react-navigation/native',
+    '@react-navigation/native-stack',
+    '@reduxjs/toolkit',
+    'axios',
+    'prop-types',
+    'react',
+    'react-native',
+    'react-native-gesture-handler',
+    'react-native-iap',
+    'react-native-keychain',
+    'react-native-nitro-modules',
+    'react-native-safe-area-context',
+    'react-native-screens',
+    'react-native-svg',
+    'react-redux',
+  ],
+};

@@ -1,0 +1,125 @@
+import { expect, test } from 'vitest';
+import { seedLogins } from '../../../../dev/seed/seedLogins.ts';
+import { startTestServer } from '../../../test/harness.ts';
+import { startSession } from '../auth/sessions.ts';
+import { deleteAccount } from './deleteAccount.ts';
+
+const server = await startTestServer();
+await seedLogins(server.context);
+
+/** Searches every column of every table in the database, so a new table needs no change here. */
+async function listTablesContaining(...values) {
+  const tables = await server.queryRows(
+    `select format('%I.%I', schemaname, tablename) as name from pg_tables
+     where schemaname not in ('pg_catalog', 'information_schema') order by 1`,
+  );
+  const patterns = values.map((value) => `%${value}%`);
+  const names = [];
+  for (const { name } of tables) {
+    const rows = await server.queryRows(
+      `select from ${name} candidate where candidate::text like any($1) limit 1`,
+      [patterns],
+    );
+    if (rows.length > 0) names.push(name);
+  }
+  return names;
+}
+
+async function signInSeededLearner(displayName) {
+  const [profile] = await server.queryRows(
+    'select id, email from profiles where display_name = $1',
+    [displayName],
+  );
+  const { sessionToken } = await startSession(server.context.db, profile.id, server.clock.now());
+  return { ...profile, displayName, ...server.createSessionClient(sessionToken) };
+}
+
+async function countRows(tableName) {
+  return (await server.queryRows(`select from ${tableName}`)).length;
+}
+
+test('no table holds anything about a deleted learner', async () => {
+  const learner = await signInSeededLearner('Regular Learner');
+  const [{ id, revisionId }] = (await learner.get('/questions?area=A5')).body.questions;
+  await learner.post(`/questions/${id}/reports`, { revisionId, reason: 'other' });
+  await server.anonymous.post('/auth/email/request', { email: learner.email });
+  const identifiers = [learner.id, learner.email, learner.displayName];
+  const usedTables = [
+    'attempts',
+    'email_codes',
+    'matches',
+    'reports',
+    'review_events',
+    'scenario_runs',
+  ];
+  expect(await listTablesContaining(...identifiers)).toEqual(
+    expect.arrayContaining(usedTables.map((name) => `public.${name}`)),
+  );
+
+  await learner.delete('/account');
+
+  expect(await listTablesContaining(...identifiers)).toEqual([]);
+});
+
+test('every column that refers to a profile is cleared when the profile is deleted', async () => {
+  const unclearedColumns = await server.queryRows(
+    `select relation.relname, attribute.attname
+     from pg_class relation
+     join pg_attribute attribute on attribute.attrelid = relation.oid
+     left join pg_constraint foreign_key on foreign_key.conrelid = relation.oid
+       and attribute.attnum = any(foreign_key.conkey) and foreign_key.confrelid = 'profiles'::regclass
+     where relation.relkind = 'r'
+       and (attribute.attname ~ '(profile|learner|player)_ids?$' or foreign_key.oid is not null)
+       -- "c" is ON DELETE CASCADE and "n" is ON DELETE SET NULL.
+       and (foreign_key.oid is null or foreign_key.confdeltype not in ('c', 'n'))`,
+  );
+  expect(unclearedColumns).toEqual([]);
+});
+
+test('match records outlive a deleted player', async () => {
+  const learner = await signInSeededLearner('Rival Learner');
+  const matchCount = await countRows('matches');
+  expect(await listTablesContaining(learner.id)).toContain('public.matches');
+
+  await learner.delete('/account');
+
+  expect(await countRows('matches')).toBe(matchCount);
+});
+
+test("deletion leaves another learner's records", async () => {
+  const { id } = await signInSeededLearner('Pro Learner');
+  const expectedTables = await listTablesContaining(id);
+  await (await server.signUpLearner()).delete('/account');
+  expect(await listTablesContaining(id)).toEqual(expectedTables);
+});
+
+test("deletion removes the counters that are keyed by the learner's address", async () => {
+  const learner = await server.signUpLearner();
+  const counterCount = await countRows('throttle_counters');
+  await server.anonymous.post('/auth/email/request', { email: learner.email });
+  await server.anonymous.post('/auth/password', { email: learner.email, password: 'incorrect' });
+
+  await learner.delete('/account');
+
+  expect(await countRows('throttle_counters')).toBe(counterCount);
+});
+
+test('deletion invalidates both tokens', async () => {
+  const learner = await server.signUpLearner();
+  const { refreshToken } = learner.tokens;
+
+  await learner.delete('/account');
+
+  expect((await learner.get('/profile')).status).toBe(401);
+  expect((await server.anonymous.post('/auth/refresh', { refreshToken })).status).toBe(401);
+});
+
+test('two concurrent deletions both succeed', async () => {
+  const { profileId } = await server.signUpLearner();
+  await Promise.all([1, 2].map(() => deleteAccount(server.context, profileId)));
+  expect(await listTablesContaining(profileId)).toEqual([]);
+});
+
+test('deletion requires a session', async () => {
+  expect((await server.anonymous.delete('/account')).status).toBe(401);
+});
