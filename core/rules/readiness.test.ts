@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateReadiness } from './readiness.ts';
+import { calculateCardPoints, calculateReadiness } from './readiness.ts';
 
 const getReadinessPct = (fullTestScores, masteredCardCount = 0, cardCount = 60) =>
   calculateReadiness({ fullTestScores, masteredCardCount, cardCount }).readinessPct;
@@ -22,6 +22,10 @@ test('only the last three full tests count', () => {
 
 test('a whole-number result is not lowered by floating-point error', () => {
   expect(getReadinessPct([90])).toBe(63);
+});
+
+test('half of the cards give 15 points', () => {
+  expect(calculateCardPoints(30, 60)).toBe(15);
 });
 
 test('an area without cards has a card share of 0', () => {

@@ -15,6 +15,11 @@ interface ReadinessInput {
 
 type Readiness = Pick<AreaProgress, 'readinessPct' | 'fullTestMeanPct' | 'fullTestCount'>;
 
+/** Returns the whole points of readiness that come from cards. */
+export function calculateCardPoints(masteredCardCount: number, cardCount: number): number {
+  return Math.floor((CARD_WEIGHT_PCT * masteredCardCount) / Math.max(cardCount, 1));
+}
+
 /** Rounds down, like a test score. */
 export function calculateReadiness({
   fullTestScores,

@@ -26,12 +26,12 @@ function createRadialPath(radii: number[], repeatCount: number): string {
 
 const NUT = { tone: 'A1', outline: createRadialPath([30], 6) } as const;
 const SHIELD = {
-  tone: 'A4',
+  tone: 'A8',
   outline: 'M32 3l24 8v20c0 15-10 25-24 31C18 56 8 46 8 31V11z',
 } as const;
 const GEAR = { tone: 'A6', outline: createRadialPath([30, 30, 25, 25], 10) } as const;
 const CARD = {
-  tone: 'A7',
+  tone: 'A4',
   outline: 'M17 5h30a8 8 0 0 1 8 8v38a8 8 0 0 1-8 8H17a8 8 0 0 1-8-8V13a8 8 0 0 1 8-8z',
 } as const;
 const OCTAGON = { tone: 'A2', outline: 'M21 5h22l16 16v22L43 59H21L5 43V21z' } as const;

@@ -12,7 +12,7 @@ function ExamDateButton({ date }: { date: string | null }): ReactElement {
   const navigation = useStackNavigation();
   return (
     <Touchable
-      aria-label={date ? `Exam on ${formatCalendarDate(date)}. Change it` : 'Add your exam'}
+      aria-label={date ? `Exam on ${formatCalendarDate(date)}. Change it` : 'Add your exam date'}
       onPress={() => navigation.navigate('Settings')}
       style={styles.dateButton}
     >

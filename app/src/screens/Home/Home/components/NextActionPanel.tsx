@@ -1,5 +1,5 @@
 import type { AreaCode } from '@droplight/core/rules/areas';
-import { WARMUP_LENGTH } from '@droplight/core/rules/questionSelection';
+import { MAX_TARGETED_LENGTH, WARMUP_LENGTH } from '@droplight/core/rules/questionSelection';
 import { formatCount } from '@droplight/core/rules/text';
 import type { ReactElement } from 'react';
 import {
@@ -32,10 +32,6 @@ function useActionContent(targetAreas: AreaCode[]): ActionContent {
   const areas = useAreas();
   const action = useNextAction(targetAreas);
 
-  function formatArea(areaCode: AreaCode): string {
-    return `${areaCode} · ${areas.find(({ code }) => code === areaCode)?.name}`;
-  }
-
   switch (action.type) {
     case 'resume':
       return {
@@ -59,8 +55,8 @@ function useActionContent(targetAreas: AreaCode[]): ActionContent {
       return {
         icon: action.areaCode,
         tone: action.areaCode,
-        title: formatArea(action.areaCode),
-        detail: `${formatCount(action.missedCount, 'missed question')} to get right.`,
+        title: `${formatCount(action.missedCount, 'miss', 'misses')} to fix in ${action.areaCode}`,
+        detail: `Up to ${MAX_TARGETED_LENGTH} at a time, no timer.`,
         buttonLabel: 'Work on my misses',
         onPress: () => startPractice(action.areaCode, { type: 'missed' }),
       };
@@ -68,8 +64,8 @@ function useActionContent(targetAreas: AreaCode[]): ActionContent {
       return {
         icon: action.areaCode,
         tone: action.areaCode,
-        title: `${action.areaCode} · ${action.name}`,
-        detail: 'Your weakest spot right now.',
+        title: action.name,
+        detail: `Your weakest spot in ${action.areaCode}.`,
         buttonLabel: 'Start a focus test',
         onPress: () =>
           startPractice(action.areaCode, { type: 'focus_area', focusAreaId: action.focusAreaId }),
@@ -78,8 +74,8 @@ function useActionContent(targetAreas: AreaCode[]): ActionContent {
       return {
         icon: action.areaCode,
         tone: action.areaCode,
-        title: formatArea(action.areaCode),
-        detail: `${WARMUP_LENGTH} questions, no timer.`,
+        title: areas.find(({ code }) => code === action.areaCode)?.name ?? action.areaCode,
+        detail: `${action.areaCode} · ${WARMUP_LENGTH} questions, no timer.`,
         buttonLabel: 'Start a warm-up',
         onPress: () => startPractice(action.areaCode, null),
       };

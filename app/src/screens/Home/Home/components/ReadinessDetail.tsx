@@ -1,6 +1,10 @@
 import type { AreaProgress } from '@droplight/core/contract/progress';
 import { calculatePercent } from '@droplight/core/rules/marking';
-import { CARD_WEIGHT_PCT, TEST_WEIGHT_PCT } from '@droplight/core/rules/readiness';
+import {
+  calculateCardPoints,
+  CARD_WEIGHT_PCT,
+  TEST_WEIGHT_PCT,
+} from '@droplight/core/rules/readiness';
 import type { ReactElement } from 'react';
 import { AppText, Button, Column, Row, ScoreRing } from '../../../../components/atoms';
 import { LabeledBar } from '../../../../components/molecules';
@@ -8,13 +12,14 @@ import { formatPercent } from '../../../../formatting/percent';
 import { useArea } from '../../../../hooks/useAreas';
 import { useStackNavigation } from '../../../../hooks/useStackNavigation';
 import { useTestLauncher } from '../../../shared/tests/useTestLauncher';
-import { formatReadinessLabel } from './ReadinessCell';
 
-function formatBasis({ fullTestCount, scores }: AreaProgress): string {
+function formatBasis(area: AreaProgress): string {
+  const { readinessPct, fullTestCount, masteredCardCount, cardCount, scores } = area;
   if (scores.length === 0) return 'Warm up, then take a full test to get your number.';
-  if (fullTestCount === 0) return 'Take a full test to get your number.';
-  const tests = fullTestCount === 1 ? 'full test' : `last ${fullTestCount} full tests`;
-  return `${TEST_WEIGHT_PCT}% comes from your ${tests} and ${CARD_WEIGHT_PCT}% from cards.`;
+  if (readinessPct === null) return 'Take a full test to get your number.';
+  const cardPoints = calculateCardPoints(masteredCardCount, cardCount);
+  const subject = fullTestCount === 1 ? 'full test gives' : `last ${fullTestCount} full tests give`;
+  return `Your ${subject} ${readinessPct - cardPoints} of ${TEST_WEIGHT_PCT} points. Cards give ${cardPoints} of ${CARD_WEIGHT_PCT}.`;
 }
 
 /** One area's readiness, its two parts, and the action that raises each part. */
@@ -38,7 +43,7 @@ export function ReadinessDetail({ area }: { area: AreaProgress }): ReactElement 
           percent={readinessPct ?? 0}
           value={formatPercent(readinessPct)}
           caption={readinessPct === null ? undefined : 'ready'}
-          accessibleLabel={formatReadinessLabel(area)}
+          accessibleLabel={`Readiness for ${areaCode}: ${readinessPct === null ? 'no full test yet' : `${readinessPct}%`}`}
         />
         <Column isFlexible gap={14}>
           <LabeledBar

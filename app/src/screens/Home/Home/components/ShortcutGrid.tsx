@@ -22,7 +22,7 @@ const SHORTCUTS = [
   {
     tab: 'Cards',
     icon: 'cards',
-    tone: 'A7',
+    tone: 'A4',
     title: 'Flip cards',
     detail: 'One concept, then a quick quiz',
   },

@@ -10,7 +10,7 @@ export function HistoryStatus({ history }: { history: AttemptHistory }): ReactEl
   const isOnline = useAppSelector(selectIsOnline);
   if (history.isFetching) return <LoadingState cardCount={1} />;
   if (history.isError && !isOnline) {
-    const message = "The rest of your history loads when you're back online.";
+    const message = "Past tests load when you're back online.";
     return <MessageStrip tone="warning" icon="offline" message={message} />;
   }
   if (history.isError) {

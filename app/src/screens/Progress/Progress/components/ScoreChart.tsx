@@ -4,7 +4,10 @@ import { PASS_THRESHOLD_PCT } from '@droplight/core/rules/marking';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline, Text } from 'react-native-svg';
+import { AppText, Row } from '../../../../components/atoms';
+import { formatCalendarDate } from '../../../../formatting/dates';
 import { FONT_FAMILIES, useAppTheme } from '../../../../theme';
+import { getDeviceDate } from '../getDeviceDate';
 
 const HEIGHT = 170;
 const AXIS_LABEL_WIDTH = 38;
@@ -57,6 +60,20 @@ function GridLine({ percent, width }: { percent: number; width: number }): React
   );
 }
 
+function DateAxis({ scores }: { scores: ScorePoint[] }): ReactElement {
+  const endScores = scores.filter((_, index) => index === 0 || index === scores.length - 1);
+  const dates = [...new Set(endScores.map(({ submittedAt }) => getDeviceDate(submittedAt)))];
+  return (
+    <Row justify={dates.length === 1 ? 'center' : 'space-between'} style={styles.dateAxis}>
+      {dates.map((date) => (
+        <AppText key={date} variant="caption">
+          {formatCalendarDate(date, { month: 'short', day: 'numeric' })}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
 /** `scores` must not be empty. Full tests get filled markers. */
 export function ScoreChart({
   areaCode,
@@ -84,28 +101,30 @@ export function ScoreChart({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
-      {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
-          <Polygon points={`${line} ${baseline}`} fill={tint} />
-          {GRID_PERCENTS.map((percent) => (
-            <GridLine key={percent} percent={percent} width={width} />
-          ))}
-          <Polyline points={line} fill="none" stroke={ink} strokeWidth={2} strokeLinejoin="round" />
-          {points.map(({ x, y, isFullTest }, index) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={isFullTest ? 5 : 3.5}
-              fill={isFullTest ? ink : colors.card}
-              stroke={ink}
-              strokeWidth={2}
-            />
-          ))}
-        </Svg>
-      )}
+      <Svg width={width} height={HEIGHT}>
+        <Polygon points={`${line} ${baseline}`} fill={tint} />
+        {GRID_PERCENTS.map((percent) => (
+          <GridLine key={percent} percent={percent} width={width} />
+        ))}
+        <Polyline points={line} fill="none" stroke={ink} strokeWidth={2} strokeLinejoin="round" />
+        {points.map(({ x, y, isFullTest }, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={isFullTest ? 5 : 3.5}
+            fill={isFullTest ? ink : colors.card}
+            stroke={ink}
+            strokeWidth={2}
+          />
+        ))}
+      </Svg>
+      <DateAxis scores={scores} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: HEIGHT, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  chart: { overflow: 'hidden' },
+  dateAxis: { marginLeft: AXIS_LABEL_WIDTH },
+});

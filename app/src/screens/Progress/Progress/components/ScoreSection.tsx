@@ -1,55 +1,42 @@
 import type { AreaProgress } from '@droplight/core/contract/progress';
 import { sortTargetAreasFirst, type AreaCode } from '@droplight/core/rules/areas';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, SectionHeading } from '../../../../components/molecules';
+import { Card } from '../../../../components/atoms';
+import { SectionHeading } from '../../../../components/molecules';
+import { AreaTabs } from '../../../../components/molecules/AreaTabs';
 import { useGetProfileQuery } from '../../../../store/api/accountApi';
-import { GUTTER } from '../../../../theme';
-import { ScoreTrendCard } from './ScoreTrendCard';
+import { ScoreTrend } from './ScoreTrend';
 
-/** Areas with scores come first, and target areas first within each group. */
-function sortAreas(areas: AreaProgress[], targetAreas: AreaCode[]): AreaProgress[] {
-  const codes = sortTargetAreasFirst(targetAreas);
-  return [...areas].sort(
-    (left, right) =>
-      Number(right.scores.length > 0) - Number(left.scores.length > 0) ||
-      codes.indexOf(left.areaCode) - codes.indexOf(right.areaCode),
-  );
-}
-
-export function ScoreSection({ areas }: { areas: AreaProgress[] }): ReactElement {
+export function ScoreSection({ areas }: { areas: AreaProgress[] }): ReactElement | null {
   const { data: profile } = useGetProfileQuery();
   const [selectedCode, setSelectedCode] = useState<AreaCode | null>(null);
-  const sortedAreas = sortAreas(areas, profile?.targetAreas ?? []);
-  const selectedArea = areas.find(({ areaCode }) => areaCode === selectedCode) ?? sortedAreas[0];
+  const areasByPriority = sortTargetAreasFirst(profile?.targetAreas ?? []).flatMap((code) =>
+    areas.filter(({ areaCode }) => areaCode === code),
+  );
+  const firstScoredArea = areasByPriority.find(({ scores }) => scores.length > 0);
+  const selectedArea =
+    areas.find(({ areaCode }) => areaCode === selectedCode) ??
+    firstScoredArea ??
+    areasByPriority[0];
+  if (!selectedArea) return null;
 
   return (
     <>
       <SectionHeading title="Scores over time" />
-      <ScrollView
-        role="radiogroup"
-        aria-label="Area"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipScroll}
-        contentContainerStyle={styles.chips}
-      >
-        {sortedAreas.map(({ areaCode }) => (
-          <Chip
-            key={areaCode}
-            label={areaCode}
-            dotColor={areaCode}
-            isSelected={areaCode === selectedArea?.areaCode}
-            onPress={() => setSelectedCode(areaCode)}
+      <Card gap={16}>
+        {firstScoredArea && (
+          <AreaTabs
+            valueLabel="Latest score"
+            tabs={areas.map(({ areaCode, scores }) => ({
+              areaCode,
+              percent: scores.at(-1)?.scorePct ?? null,
+            }))}
+            selectedCode={selectedArea.areaCode}
+            onSelect={setSelectedCode}
           />
-        ))}
-      </ScrollView>
-      {selectedArea && <ScoreTrendCard area={selectedArea} />}
+        )}
+        <ScoreTrend area={selectedArea} />
+      </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chipScroll: { marginHorizontal: -GUTTER },
-  chips: { gap: 6, paddingHorizontal: GUTTER },
-});

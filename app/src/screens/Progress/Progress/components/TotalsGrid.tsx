@@ -6,8 +6,8 @@ import { useAppTheme } from '../../../../theme';
 
 const TILES = [
   { key: 'attemptCount', label: 'Tests taken', icon: 'clipboard', tone: 'A1' },
-  { key: 'correctAnswerCount', label: 'Right answers', icon: 'check', tone: 'success' },
-  { key: 'cardReviewCount', label: 'Card reviews', icon: 'cards', tone: 'A7' },
+  { key: 'correctAnswerCount', label: 'Right answers', icon: 'check', tone: 'A6' },
+  { key: 'cardReviewCount', label: 'Card reviews', icon: 'cards', tone: 'A4' },
   { key: 'caseCount', label: 'Cases worked', icon: 'wrench', tone: 'A2' },
 ] as const;
 
