@@ -131,18 +131,22 @@ const stepDebriefSchema = takenStepSchema.omit({ figure: true }).extend({
   expertReason: z.string(),
 });
 
-const rivalDebriefSchema = z.object({
-  cause: z.string(),
-  testLabel: z.string().describe('A test that rules this cause out.'),
-  interpretation: z.string(),
+const evidenceSchema = z.object({
+  testLabel: z.string(),
   stepIndex: countSchema.nullable().describe('Index into stepsTaken; null if it was not run.'),
+  finding: z.string(),
+  interpretation: z.string(),
 });
+
+const eliminationSchema = evidenceSchema.extend({ causes: z.array(z.string()) });
+const confirmationSchema = evidenceSchema.extend({ figure: figureSchema.optional() });
 
 const debriefSchema = z.object({
   rootCause: z.string(),
   steps: z.array(stepDebriefSchema),
   expertPath: z.array(testOptionSchema),
-  rivals: z.array(rivalDebriefSchema),
+  confirmation: confirmationSchema.nullable().describe('Null if no single test confirms it.'),
+  eliminations: z.array(eliminationSchema).describe('The wrong causes, by what rules them out.'),
   repair: z.string(),
   verification: z.string(),
 });
@@ -185,7 +189,9 @@ export type GradeRequest = z.infer<typeof gradeRequestSchema>;
 export type TestOption = z.infer<typeof testOptionSchema>;
 export type TakenStep = z.infer<typeof takenStepSchema>;
 export type StepDebrief = z.infer<typeof stepDebriefSchema>;
-export type RivalDebrief = z.infer<typeof rivalDebriefSchema>;
+export type Evidence = z.infer<typeof evidenceSchema>;
+export type Elimination = z.infer<typeof eliminationSchema>;
+export type Confirmation = z.infer<typeof confirmationSchema>;
 export type Debrief = z.infer<typeof debriefSchema>;
 export type OpenRun = z.infer<typeof openRunSchema>;
 export type GradedRun = z.infer<typeof gradedRunSchema>;

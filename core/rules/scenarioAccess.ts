@@ -24,3 +24,12 @@ export function getScenarioAccess(
   if (plan === 'pro') return 'pro';
   return !isDaily && countFreeCasesLeft(freeCasesUsed) > 0 ? 'free_case' : 'locked';
 }
+
+/** A scenario that the learner has started stays open, for resuming and for reading feedback. */
+export function isScenarioLocked(scenario: {
+  access: ScenarioAccess;
+  openRunId: string | null;
+  lastSubmittedRunId: string | null;
+}): boolean {
+  return scenario.access === 'locked' && !scenario.openRunId && !scenario.lastSubmittedRunId;
+}

@@ -31,7 +31,7 @@ function StartedCard({ daily }: { daily: DailyDiagnosis & { status: 'started' } 
       badge={BADGE}
       secondaryBadge={formatRunStatus(run)}
       title={run.title}
-      subtitle={`${RUN_SUBTITLES[run.status]} The next one is free in ${timeLeft}.`}
+      subtitle={`${RUN_SUBTITLES[run.status]}\nNext free case in ${timeLeft}.`}
       icon={run.status === 'graded' ? 'check' : 'arrowRight'}
       onPress={() => openRun(run)}
     />

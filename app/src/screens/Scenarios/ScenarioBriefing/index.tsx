@@ -39,9 +39,7 @@ export function ScenarioBriefingScreen({
             tone="soft"
             title="See your last feedback"
             detail={bestGrade === null ? undefined : `Your best grade is ${bestGrade}.`}
-            onPress={() =>
-              navigation.navigate('ScenarioFeedback', { runId: lastSubmittedRunId }, { pop: true })
-            }
+            onPress={() => navigation.navigate('ScenarioFeedback', { runId: lastSubmittedRunId })}
           />
         )}
       </ScreenScroll>

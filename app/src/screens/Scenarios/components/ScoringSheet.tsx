@@ -9,7 +9,7 @@ export function ScoringSheet({ onClose }: { onClose: () => void }): ReactElement
   return (
     <BottomSheet
       title="How this is scored"
-      subtitle="100 points, each one accounted for."
+      subtitle="100 points in four parts."
       icon="clipboard"
       onClose={onClose}
       footer={<Button label="Got it" variant="strong" onPress={onClose} />}

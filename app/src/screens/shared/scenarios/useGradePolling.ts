@@ -15,15 +15,17 @@ const POLL_INTERVAL_MS = 750;
 export function useGradePolling(run: Pick<RunSummary, 'id' | 'status'> | undefined): void {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const { currentData } = useGetRunQuery(run?.status === 'grading' ? run.id : skipToken, {
+  const isGrading = run?.status === 'grading';
+  const { currentData } = useGetRunQuery(isGrading ? run.id : skipToken, {
     pollingInterval: isOnline ? POLL_INTERVAL_MS : 0,
   });
-  const isSettled = currentData?.status === 'graded' || currentData?.status === 'grade_failed';
-  const isGrading = run?.status === 'grading' && !isSettled;
+  const polledStatus = currentData?.status;
 
+  // The cleanup runs when either status changes. `run` can be a summary from an overview query,
+  // which stays "grading" until that query is invalidated.
   useEffect(() => {
     if (!isGrading) return;
     return () =>
       void dispatch(scenariosApi.util.invalidateTags([SCENARIO_OVERVIEW_TAG, 'Progress']));
-  }, [dispatch, isGrading]);
+  }, [dispatch, isGrading, polledStatus]);
 }

@@ -1,4 +1,5 @@
 import type { RunSummary, ScenarioSummary } from '@droplight/core/contract/scenarios';
+import { isScenarioLocked } from '@droplight/core/rules/scenarioAccess';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
 interface ScenarioNavigation {
@@ -14,9 +15,10 @@ export function useScenarioNavigation(): ScenarioNavigation {
   const openPaywall = (): void => navigation.navigate('Paywall', { reason: 'cases' });
   return {
     openPaywall,
-    openScenario({ id, openRunId, access }) {
+    openScenario(scenario) {
+      const { id, openRunId } = scenario;
       if (openRunId) navigation.navigate('ScenarioRunner', { runId: openRunId });
-      else if (access === 'locked') openPaywall();
+      else if (isScenarioLocked(scenario)) openPaywall();
       else navigation.navigate('ScenarioBriefing', { scenarioId: id });
     },
     openRun({ id: runId, status }) {

@@ -42,7 +42,7 @@ export function GradeCard({ run }: { run: GradedRun }): ReactElement {
           <LedgerRow line={capLine} />
         </InsetPanel>
       )}
-      <AppText variant="caption">Tap a part to see where each point came from.</AppText>
+      <AppText variant="caption">Tap a part to trace every point.</AppText>
     </Card>
   );
 }

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { Card, Divider } from '../../../../components/atoms';
 import { SectionHeading, TipCard } from '../../../../components/molecules';
 import { LabeledText } from '../../components/LabeledText';
+import { ConfirmationCard } from './ConfirmationCard';
+import { EliminationList } from './EliminationList';
 import { FollowUpLinks } from './FollowUpLinks';
 import { GradeCard } from './GradeCard';
 import { PathComparison } from './PathComparison';
 import { ReportGradeButton } from './ReportGradeButton';
-import { RivalList } from './RivalList';
 import { StepReviewCard } from './StepReviewCard';
 import { WrittenFeedbackCard } from './WrittenFeedbackCard';
 
@@ -27,8 +28,15 @@ export function GradedRunView({ run }: { run: GradedRun }): ReactElement {
         <StepReviewCard key={step.testId} index={index} step={step} />
       ))}
 
+      {debrief.confirmation && (
+        <>
+          <SectionHeading title="What gives it away" />
+          <ConfirmationCard confirmation={debrief.confirmation} />
+        </>
+      )}
+
       <SectionHeading title="Why it wasn't the others" />
-      <RivalList run={run} />
+      <EliminationList run={run} />
 
       <SectionHeading title="The fix" />
       <Card>

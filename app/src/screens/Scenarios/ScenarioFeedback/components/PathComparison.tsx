@@ -1,5 +1,5 @@
 import type { Debrief, TestOption } from '@droplight/core/contract/scenarios';
-import { sumBy } from '@droplight/core/rules/collections';
+import { sumShopMinutes } from '@droplight/core/rules/scenarioRuns';
 import type { ReactElement } from 'react';
 import { AppText, Card, Column, Icon, ProgressBar, Row } from '../../../../components/atoms';
 import { formatMinutes } from '../../../../formatting/scenarios';
@@ -12,14 +12,10 @@ interface PathColumnProps {
   barColor: InkName;
 }
 
-function sumPathMinutes(path: TestOption[]): number {
-  return sumBy(path, ({ minutes }) => minutes);
-}
-
 function PathColumn({ title, path, otherPath, barColor }: PathColumnProps): ReactElement {
   const styles = useStyles();
-  const totalMinutes = sumPathMinutes(path);
-  const longestMinutes = Math.max(totalMinutes, sumPathMinutes(otherPath));
+  const totalMinutes = sumShopMinutes(path);
+  const longestMinutes = Math.max(totalMinutes, sumShopMinutes(otherPath));
   return (
     <Column isFlexible gap={8} role="group" aria-label={title}>
       <Column>
@@ -36,7 +32,7 @@ function PathColumn({ title, path, otherPath, barColor }: PathColumnProps): Reac
               <AppText
                 variant="tag"
                 isFlexible
-              >{`${index + 1} · ${formatMinutes(minutes)}`}</AppText>
+              >{`Step ${index + 1} · ${formatMinutes(minutes)}`}</AppText>
               {isShared && <Icon name="check" size={14} color="link" />}
             </Row>
             <AppText variant="caption" color="body">

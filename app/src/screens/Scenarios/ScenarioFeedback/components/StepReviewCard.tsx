@@ -52,7 +52,7 @@ export function StepReviewCard({
             {justification !== '' && <AppText>{quoteText(justification)}</AppText>}
           </Column>
           <Divider />
-          <LabeledText label="The expert's" text={quoteText(step.expertReason)} />
+          <LabeledText label="Expert's reason" text={quoteText(step.expertReason)} />
         </Column>
       </InsetPanel>
       {commonMistake !== null && (

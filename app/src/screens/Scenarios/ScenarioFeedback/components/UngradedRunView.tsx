@@ -1,6 +1,5 @@
 import type { ScenarioRun } from '@droplight/core/contract/scenarios';
-import { sumBy } from '@droplight/core/rules/collections';
-import { GRADING_TIMEOUT_MS } from '@droplight/core/rules/scenarioRuns';
+import { GRADING_TIMEOUT_MS, sumShopMinutes } from '@droplight/core/rules/scenarioRuns';
 import { formatCount } from '@droplight/core/rules/text';
 import { SECOND_MS } from '@droplight/core/rules/time';
 import type { ReactElement } from 'react';
@@ -29,7 +28,7 @@ export function UngradedRunView({ run, isUnreachable }: UngradedRunViewProps): R
   const spinnerColor = useInk('accent');
   const { title, message } = STATUS_TEXTS[run.status];
   const isGrading = run.status === 'grading';
-  const shopMinutes = sumBy(run.stepsTaken, ({ minutes }) => minutes);
+  const shopMinutes = sumShopMinutes(run.stepsTaken);
 
   return (
     <Card padding={20} gap={20}>

@@ -2,10 +2,25 @@ import type { GradedRun } from '@droplight/core/contract/scenarios';
 import type { ReactElement } from 'react';
 import { AppText, Card, Divider, Icon, Row } from '../../../../components/atoms';
 
+const QUOTATION_PATTERN = /(“[^”]*”)/;
+
 function describeJudge({ kind, model }: GradedRun['judge']): string {
   return kind === 'built_in'
     ? "Droplight's own built-in model read your written reasons."
-    : `A language model on this service's own server (${model}) read your reasons and wrote this feedback.`;
+    : `A language model on this service's own server (${model}) read your written reasons.`;
+}
+
+/** Emphasizes the quoted tests, causes and reasons, so that a long paragraph can be skimmed. */
+function Paragraph({ text }: { text: string }): ReactElement {
+  return (
+    <AppText>
+      {text.split(QUOTATION_PATTERN).map((part, index) => (
+        <AppText key={index} variant={QUOTATION_PATTERN.test(part) ? 'option' : 'body'}>
+          {part}
+        </AppText>
+      ))}
+    </AppText>
+  );
 }
 
 export function WrittenFeedbackCard({ run }: { run: GradedRun }): ReactElement {
@@ -18,7 +33,7 @@ export function WrittenFeedbackCard({ run }: { run: GradedRun }): ReactElement {
         </AppText>
       </Row>
       {run.feedback.split('\n\n').map((paragraph, index) => (
-        <AppText key={index}>{paragraph}</AppText>
+        <Paragraph key={index} text={paragraph} />
       ))}
       <Divider />
       <AppText variant="caption">

@@ -11,7 +11,7 @@ export function AllowanceRow({ freeCasesLeft }: { freeCasesLeft: number }): Reac
       icon={isSpent ? 'lock' : 'wrench'}
       tone="warning"
       title={isSpent ? 'No free cases left' : `${formatCount(freeCasesLeft, 'free case')} left`}
-      detail={`${isSpent ? 'The daily case stays free.' : 'Pick any you like.'} Pro has no limit.`}
+      detail={`${isSpent ? 'The daily case stays free.' : 'Pick any.'} Pro has no limit.`}
       onPress={openPaywall}
     />
   );

@@ -1,5 +1,6 @@
 import type { ScenarioSummary } from '@droplight/core/contract/scenarios';
 import { quoteText } from '@droplight/core/rules/gradeWording';
+import { isScenarioLocked } from '@droplight/core/rules/scenarioAccess';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Icon, Row, Tag, Touchable } from '../../../../components/atoms';
@@ -8,7 +9,7 @@ import { useScenarioNavigation } from '../../../shared/scenarios/useScenarioNavi
 import { DifficultyMeter } from '../../components/DifficultyMeter';
 
 export function ScenarioCard({ scenario }: { scenario: ScenarioSummary }): ReactElement {
-  const { title, vehicle, complaint, difficulty, bestGrade, openRunId, access, isDaily } = scenario;
+  const { title, vehicle, complaint, difficulty, bestGrade, openRunId, isDaily } = scenario;
   const { openScenario } = useScenarioNavigation();
   return (
     <Card padding={0}>
@@ -29,9 +30,7 @@ export function ScenarioCard({ scenario }: { scenario: ScenarioSummary }): React
               <Tag label={`Best ${bestGrade}`} tone={getGradeTone(bestGrade)} />
             )}
             {openRunId !== null && <Tag label="Resume" tone="primary" />}
-            {openRunId === null && access === 'locked' && (
-              <Tag label="Locked" tone="warning" icon="lock" />
-            )}
+            {isScenarioLocked(scenario) && <Tag label="Locked" tone="warning" icon="lock" />}
           </Row>
         </Row>
       </Touchable>

@@ -1,6 +1,7 @@
 import type { TakenStep } from '@droplight/core/contract/scenarios';
 import { quoteText } from '@droplight/core/rules/gradeWording';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, Card } from '../../../../components/atoms';
 import { InsetPanel } from '../../../../components/molecules';
 import { FigureView } from '../../../../components/organisms';
@@ -14,7 +15,7 @@ export const FindingCard = memo(function FindingCard({
   step: TakenStep;
 }): ReactElement {
   return (
-    <Card role="article" aria-label={`Step ${index + 1}`}>
+    <Card role="article" aria-label={`Step ${index + 1}`} style={step.figure && styles.withFigure}>
       <StepHeading index={index} test={step} tone="primary" />
       {step.justification !== '' && (
         <AppText variant="caption">{`Your reason: ${quoteText(step.justification)}`}</AppText>
@@ -26,3 +27,6 @@ export const FindingCard = memo(function FindingCard({
     </Card>
   );
 });
+
+// The figure ends in a button whose touch target already provides the space.
+const styles = StyleSheet.create({ withFigure: { paddingBottom: 4 } });

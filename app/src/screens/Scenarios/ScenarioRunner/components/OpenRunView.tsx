@@ -42,7 +42,7 @@ export function OpenRunView({ run, onBack }: { run: OpenRun; onBack: () => void 
     <Row gap={8} align="stretch">
       <Button
         label="Name the cause"
-        variant="strong"
+        variant="outline"
         isFlexible
         onPress={() => setOpenSheet('cause')}
       />

@@ -1,5 +1,5 @@
 import type { OpenRun } from '@droplight/core/contract/scenarios';
-import { sumBy } from '@droplight/core/rules/collections';
+import { sumShopMinutes } from '@droplight/core/rules/scenarioRuns';
 import { formatCount } from '@droplight/core/rules/text';
 import type { ReactElement } from 'react';
 import { AppText, Icon, Row } from '../../../../components/atoms';
@@ -13,7 +13,7 @@ interface RunStatusBarProps {
 
 export function RunStatusBar({ run, crossedOffCount }: RunStatusBarProps): ReactElement {
   const styles = useStyles();
-  const shopTime = formatMinutes(sumBy(run.stepsTaken, ({ minutes }) => minutes));
+  const shopTime = formatMinutes(sumShopMinutes(run.stepsTaken));
   const testCount = formatCount(run.stepsTaken.length, 'test');
   const suspectCount = formatCount(run.causeOptions.length - crossedOffCount, 'suspect');
   return (

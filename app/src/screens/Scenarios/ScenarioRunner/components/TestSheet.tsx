@@ -1,4 +1,5 @@
 import type { OpenRun } from '@droplight/core/contract/scenarios';
+import { sumShopMinutes } from '@droplight/core/rules/scenarioRuns';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Icon, Row, Tag, Touchable } from '../../../../components/atoms';
@@ -28,8 +29,8 @@ export function TestSheet({ run, onClose }: { run: OpenRun; onClose: () => void 
 
   return (
     <BottomSheet
-      title="What next?"
-      subtitle="Pick a test, then say why."
+      title="What do you test next?"
+      subtitle={`${formatMinutes(sumShopMinutes(run.stepsTaken))} on the shop clock`}
       icon="wrench"
       onClose={onClose}
     >
