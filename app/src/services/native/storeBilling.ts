@@ -25,6 +25,10 @@ const MANAGE_URLS = {
 /** For steps that repeat by themselves: the store reports an unfinished purchase again. */
 function ignoreFailure(): void {}
 
+function ignoreCancellation(error: PurchaseError): void {
+  if (error.code !== ErrorCode.UserCancelled) throw error;
+}
+
 export function createStoreBilling(): Billing {
   const store = Platform.OS === 'ios' ? 'appStore' : 'playStore';
   let account: BillingAccount | null = null;
@@ -102,6 +106,10 @@ export function createStoreBilling(): Billing {
 
     async purchase(planId) {
       const { profileId } = requireAccount();
+      // Google Play would sell the other plan on top of one that the learner already has.
+      const entitlement = await getEntitlement();
+      if (entitlement.plan === 'pro') return { status: 'verified', entitlement };
+
       try {
         return await new Promise<PurchaseOutcome>((resolve, reject) => {
           settleCheckout = resolve;
@@ -113,7 +121,7 @@ export function createStoreBilling(): Billing {
     },
 
     async restore() {
-      await callStore(() => restorePurchases());
+      await callStore(() => restorePurchases().catch(ignoreCancellation));
       return getEntitlement();
     },
   };

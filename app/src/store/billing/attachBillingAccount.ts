@@ -6,6 +6,8 @@ import { accountApi } from '../api/accountApi';
 import { billingApi } from '../api/billingApi';
 import type { AppThunk } from '../types';
 
+export const PURCHASE_UNCONFIRMED = 'purchase_unconfirmed';
+
 function submitPurchase(request: PurchaseRequest): AppThunk<Promise<Entitlement>> {
   return async (dispatch) => {
     try {
@@ -17,9 +19,8 @@ function submitPurchase(request: PurchaseRequest): AppThunk<Promise<Entitlement>
     } catch (cause) {
       if (!isRetryable(toRequestError(cause))) throw cause;
       // The store has already charged the learner, so a plain network error would mislead.
-      const message =
-        "We couldn't confirm your purchase yet. It's safe: tap Restore purchases in a moment.";
-      throw new ServiceError('purchase_unconfirmed', message, { cause });
+      const message = "Your purchase is safe, but we couldn't confirm it yet.";
+      throw new ServiceError(PURCHASE_UNCONFIRMED, message, { cause });
     }
   };
 }

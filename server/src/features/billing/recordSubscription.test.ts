@@ -46,7 +46,7 @@ test('a store without settings says that it is unavailable', async () => {
 });
 
 test.each([
-  ['an unknown store', { store: 'pool', purchaseToken: 'a' }],
+  ['an unknown store', { store: 'otherStore', purchaseToken: 'a' }],
   ['an empty token', { store: 'appStore', purchaseToken: '' }],
   ['a token that is a relative path', { store: 'appStore', purchaseToken: '..' }],
   ['a token with a NUL', { store: 'appStore', purchaseToken: 'a\0' }],

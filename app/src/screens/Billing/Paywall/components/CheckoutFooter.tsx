@@ -11,25 +11,38 @@ interface CheckoutFooterProps {
   checkout: Checkout;
 }
 
-export function CheckoutFooter({ plan, checkout }: CheckoutFooterProps): ReactElement {
-  const { errorMessage, statusMessage, runningAction, purchasePlan } = checkout;
+function SubscribeAction({ plan, checkout }: CheckoutFooterProps): ReactElement {
+  const label = plan && `Subscribe for ${plan.displayPrice} a ${PLAN_WORDING[plan.id].period}`;
   return (
     <>
-      {errorMessage !== null && <InlineError message={errorMessage} />}
-      {statusMessage !== null && <MessageStrip message={statusMessage} />}
       <Button
-        label={
-          plan
-            ? `Subscribe for ${plan.displayPrice} a ${PLAN_WORDING[plan.id].period}`
-            : 'Subscribe'
-        }
-        isDisabled={!plan || runningAction === 'restore'}
-        isLoading={runningAction === 'purchase'}
-        onPress={() => plan && purchasePlan(plan.id)}
+        label={label ?? 'Subscribe'}
+        isDisabled={!plan || checkout.runningAction === 'restore'}
+        isLoading={checkout.runningAction === 'purchase'}
+        onPress={() => plan && checkout.purchasePlan(plan.id)}
       />
       <AppText variant="caption" align="center">
         Renews automatically. Cancel anytime.
       </AppText>
+    </>
+  );
+}
+
+export function CheckoutFooter({ plan, checkout }: CheckoutFooterProps): ReactElement {
+  const { errorMessage, statusMessage, hasOpenPurchase, runningAction, checkPurchase } = checkout;
+  return (
+    <>
+      {errorMessage !== null && <InlineError message={errorMessage} />}
+      {statusMessage !== null && <MessageStrip message={statusMessage} />}
+      {hasOpenPurchase ? (
+        <Button
+          label="Check my purchase"
+          isLoading={runningAction === 'check'}
+          onPress={checkPurchase}
+        />
+      ) : (
+        <SubscribeAction plan={plan} checkout={checkout} />
+      )}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Column, IconTile, Row, Tag, Touchable } from '../../../../components/atoms';
+import { AppText, Column, Icon, Row, Tag, Touchable } from '../../../../components/atoms';
 import type { BillingPlan } from '../../../../services/billing';
 import { createThemedStyles, RADII } from '../../../../theme';
 import { PLAN_WORDING } from '../wording';
@@ -31,11 +30,13 @@ export function PlanOption({
     >
       <Row gap={8} justify="space-between">
         <AppText variant="heading">{name}</AppText>
-        {isSelected ? (
-          <IconTile icon="check" tone="strong" size={MARKER_SIZE} isRound />
-        ) : (
-          <View style={styles.emptyMarker} />
-        )}
+        <Column
+          align="center"
+          justify="center"
+          style={[styles.marker, isSelected && styles.selectedMarker]}
+        >
+          {isSelected && <Icon name="check" color="strong" size={16} />}
+        </Column>
       </Row>
       <Column>
         <AppText variant="display">{plan.displayPrice}</AppText>
@@ -64,12 +65,13 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: tones.selected.tint },
-  emptyMarker: {
+  marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     borderWidth: 1.5,
     borderRadius: RADII.pill,
     borderColor: colors.controlOutline,
   },
+  selectedMarker: { borderWidth: 0, backgroundColor: tones.strong.tint },
   badge: { position: 'absolute', top: -13, left: 14, right: 14 },
 }));

@@ -20,12 +20,12 @@ const PITCHES = {
     message: 'Unlimited full tests and diagnostic cases in all eight areas. The rest stays free.',
   },
   full_tests: {
-    title: 'Test until you pass',
+    title: 'Keep testing',
     message: `You've used this area's ${FREE_FULL_TESTS_PER_AREA} free full tests. Pro lifts the limit. Warm-ups stay free.`,
   },
   cases: {
     title: 'Work every case',
-    message: `You've used your ${FREE_CASE_COUNT} free cases. Pro opens them all. The Daily Diagnosis stays free.`,
+    message: `Free includes ${FREE_CASE_COUNT} cases, plus one Daily Diagnosis a day. Pro has no limit.`,
   },
 };
 

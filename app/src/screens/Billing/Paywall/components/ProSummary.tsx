@@ -43,10 +43,7 @@ export function ProSummary({ onClose }: { onClose: () => void }): ReactElement {
   const statusQuery = useGetBillingStatusQuery();
   return (
     <PaywallLayout onClose={onClose} footer={<Button label="Keep studying" onPress={onClose} />}>
-      <PitchCard
-        title="You're on Pro"
-        message="Every full test and every diagnostic case is open."
-      />
+      <PitchCard title="You're on Pro" message="Every full test and every case is open." />
       <QueryView query={statusQuery} loadingCardCount={1}>
         {({ subscription }) => subscription && <RenewalCard subscription={subscription} />}
       </QueryView>

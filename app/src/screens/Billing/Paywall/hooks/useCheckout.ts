@@ -3,45 +3,55 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { useServices } from '../../../../hooks/useServices';
 import type { PurchaseOutcome } from '../../../../services/billing';
-import { STORE_LABELS } from '../wording';
+import { PURCHASE_UNCONFIRMED } from '../../../../store/billing/attachBillingAccount';
+import { describeOutcome } from '../wording';
 
-type CheckoutRequest = { action: 'purchase'; planId: PlanId } | { action: 'restore' };
+type CheckoutAction = 'purchase' | 'restore' | 'check';
 
 export interface Checkout {
   purchasePlan: (planId: PlanId) => void;
   restorePurchases: () => void;
-  runningAction: CheckoutRequest['action'] | null;
-  /** Why the last action ended without pro, unless it failed or was cancelled. */
+  checkPurchase: () => void;
+  /** True after a pending or unconfirmed purchase, when buying again could charge twice. */
+  hasOpenPurchase: boolean;
+  runningAction: CheckoutAction | null;
   statusMessage: string | null;
   errorMessage: string | null;
 }
 
-/** Runs one purchase or restore at a time. Success shows up as a change in the entitlement. */
+/** Runs one store action at a time. Success shows up as a change in the entitlement. */
 export function useCheckout(): Checkout {
   const { billing } = useServices();
-  const [lastAction, setLastAction] = useState<Checkout['runningAction']>(null);
-  const [statusMessage, setStatusMessage] = useState<string | null>(null);
+  const [lastAction, setLastAction] = useState<CheckoutAction | null>(null);
+  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
 
-  const checkout = useAsyncAction(async (request: CheckoutRequest) => {
-    setLastAction(request.action);
-    setStatusMessage(null);
-    const outcome: PurchaseOutcome =
-      request.action === 'purchase'
-        ? await billing.purchase(request.planId)
-        : { status: 'verified', entitlement: await billing.restore() };
+  const { run, isPending, error } = useAsyncAction(
+    async (action: CheckoutAction, getOutcome: () => Promise<PurchaseOutcome>) => {
+      setLastAction(action);
+      setOutcome(null);
+      setOutcome(await getOutcome());
+    },
+  );
 
-    if (outcome.status === 'pending') {
-      setStatusMessage('Your payment is pending. Pro turns on as soon as it clears.');
-    } else if (outcome.status === 'verified' && outcome.entitlement.plan === 'free') {
-      setStatusMessage(`We found no active subscription in ${STORE_LABELS[billing.store]}.`);
-    }
-  });
+  async function getRestoreOutcome(): Promise<PurchaseOutcome> {
+    return { status: 'verified', entitlement: await billing.restore() };
+  }
+
+  async function getCheckOutcome(): Promise<PurchaseOutcome> {
+    const entitlement = await billing.getEntitlement();
+    return entitlement.plan === 'pro' ? { status: 'verified', entitlement } : { status: 'pending' };
+  }
 
   return {
-    purchasePlan: (planId) => checkout.run({ action: 'purchase', planId }),
-    restorePurchases: () => checkout.run({ action: 'restore' }),
-    runningAction: checkout.isPending ? lastAction : null,
-    statusMessage,
-    errorMessage: checkout.error?.message ?? null,
+    purchasePlan: (planId) => run('purchase', () => billing.purchase(planId)),
+    restorePurchases: () => run('restore', getRestoreOutcome),
+    checkPurchase: () => run('check', getCheckOutcome),
+    hasOpenPurchase:
+      lastAction === 'check' ||
+      outcome?.status === 'pending' ||
+      error?.code === PURCHASE_UNCONFIRMED,
+    runningAction: isPending ? lastAction : null,
+    statusMessage: outcome && describeOutcome(outcome, billing.store),
+    errorMessage: error?.message ?? null,
   };
 }
