@@ -1,11 +1,11 @@
 import type { CardReview } from '../contract/flashcards.ts';
 import { countWhere } from './collections.ts';
-import { BOXES } from './flashcards.ts';
+import { BOXES, FIRST_BOX } from './flashcards.ts';
 
 /** A sitting pauses for a summary after at most this many cards. */
 export const MAX_ROUND_LENGTH = 10;
 
-export type CardStatus = 'due' | 'new' | 'scheduled';
+type CardStatus = 'due' | 'new' | 'scheduled';
 
 interface ScheduledCard {
   /** Undefined until the learner has answered the card. */
@@ -16,11 +16,11 @@ export interface DeckCounts {
   cardCount: number;
   dueCount: number;
   newCount: number;
-  /** The number of reviewed cards in each of `BOXES`. */
+  /** The number of cards in each of `BOXES`. New cards are in the first. */
   boxCounts: number[];
 }
 
-export function getCardStatus({ review }: ScheduledCard, now: Date): CardStatus {
+function getCardStatus({ review }: ScheduledCard, now: Date): CardStatus {
   if (!review) return 'new';
   return Date.parse(review.dueAt) <= now.getTime() ? 'due' : 'scheduled';
 }
@@ -30,7 +30,9 @@ export function countDeck(cards: readonly ScheduledCard[], now: Date): DeckCount
     cardCount: cards.length,
     dueCount: countWhere(cards, (card) => getCardStatus(card, now) === 'due'),
     newCount: countWhere(cards, (card) => getCardStatus(card, now) === 'new'),
-    boxCounts: BOXES.map((box) => countWhere(cards, ({ review }) => review?.box === box)),
+    boxCounts: BOXES.map((box) =>
+      countWhere(cards, ({ review }) => (review?.box ?? FIRST_BOX) === box),
+    ),
   };
 }
 

@@ -56,6 +56,8 @@ test('refused reviews can be retried or dismissed in Settings', async ({
   await openApp();
   await reviewThenOpenSettings(page, cards);
   await expect(getText(page, 'Card review')).toHaveCount(2);
+  // The notice repeats the message until it fades out.
+  await expect(getText(page, refusal.message)).toHaveCount(2);
   await auditScreen(page, 'settings-refused');
   await page.unrouteAll();
 

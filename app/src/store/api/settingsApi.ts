@@ -6,8 +6,7 @@ import { closeSession } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
 import { accountApi } from './accountApi';
 
-/** The display name is excluded: the server may refuse one, so it is saved only while online. */
-export type StudySettings = Omit<EditableProfile, 'displayName'>;
+export type StudySettings = Omit<EditableProfile, 'displayName' | 'role'>;
 
 function applyPendingSettings(): AppThunk {
   return (dispatch, getState) => {

@@ -61,19 +61,19 @@ test('no table holds anything about a deleted learner', async () => {
   expect(await listTablesContaining(...identifiers)).toEqual([]);
 });
 
-test('every column that refers to a profile is cleared when the profile is deleted', async () => {
-  const unclearedColumns = await server.queryRows(
-    `select relation.relname, attribute.attname
-     from pg_class relation
-     join pg_attribute attribute on attribute.attrelid = relation.oid
-     left join pg_constraint foreign_key on foreign_key.conrelid = relation.oid
-       and attribute.attnum = any(foreign_key.conkey) and foreign_key.confrelid = 'profiles'::regclass
-     where relation.relkind = 'r'
-       and (attribute.attname ~ '(profile|learner|player)_ids?$' or foreign_key.oid is not null)
-       -- "c" is ON DELETE CASCADE and "n" is ON DELETE SET NULL.
-       and (foreign_key.oid is null or foreign_key.confdeltype not in ('c', 'n'))`,
+test('every table with a profile id is deleted by cascade, even one that has no seeded rows', async () => {
+  const tablesWithoutCascade = await server.queryRows(
+    `with recursive cascading(table_id) as (
+       select 'profiles'::regclass::oid
+       union
+       select conrelid from pg_constraint join cascading on confrelid = table_id
+       where confdeltype = 'c' -- ON DELETE CASCADE
+     )
+     select relname from pg_class join pg_attribute on attrelid = pg_class.oid
+     where relkind = 'r' and attname ~ '(profile|learner)_ids?$'
+       and pg_class.oid not in (select table_id from cascading)`,
   );
-  expect(unclearedColumns).toEqual([]);
+  expect(tablesWithoutCascade).toEqual([]);
 });
 
 test('match records outlive a deleted player', async () => {

@@ -7,21 +7,33 @@ import { View } from 'react-native';
 import { AppText, Column, Row } from '../../../components/atoms';
 import { createThemedStyles, RADII } from '../../../theme';
 
-const CARD_TILTS = ['-2deg', '3deg', '-4deg', '2deg', '-3deg'];
+/** A box is drawn with each of these cards once it holds at least `minCardCount`. */
+const DRAWN_CARDS = [
+  { minCardCount: 1, rotate: '-2deg' },
+  { minCardCount: 3, rotate: '3deg' },
+  { minCardCount: 8, rotate: '-4deg' },
+  { minCardCount: 16, rotate: '2deg' },
+  { minCardCount: 32, rotate: '-3deg' },
+];
+const COUNT_COLORS = { empty: 'muted', learning: 'white', mastered: 'navy' } as const;
 const CARD_SPACING = 6;
 const BOX_HEIGHT = 44;
 
 interface CardBoxProps {
   box: number;
   cardCount: number;
-  drawnCardCount: number;
 }
 
-function CardBox({ box, cardCount, drawnCardCount }: CardBoxProps): ReactElement {
+function getBoxState({ box, cardCount }: CardBoxProps): keyof typeof COUNT_COLORS {
+  if (cardCount === 0) return 'empty';
+  return box >= MIN_MASTERED_BOX ? 'mastered' : 'learning';
+}
+
+function CardBox({ box, cardCount }: CardBoxProps): ReactElement {
   const styles = useStyles();
   const interval = formatCount(getIntervalDays(box), 'day');
-  const filledTone = box >= MIN_MASTERED_BOX ? 'primary' : 'strong';
-  const tone = cardCount > 0 ? filledTone : 'neutral';
+  const state = getBoxState({ box, cardCount });
+  const drawnCards = DRAWN_CARDS.filter(({ minCardCount }) => cardCount >= minCardCount);
 
   return (
     <Column
@@ -32,16 +44,21 @@ function CardBox({ box, cardCount, drawnCardCount }: CardBoxProps): ReactElement
     >
       <Column
         justify="flex-end"
-        style={{ height: BOX_HEIGHT + (drawnCardCount + 1) * CARD_SPACING }}
+        style={{ height: BOX_HEIGHT + (drawnCards.length + 1) * CARD_SPACING }}
       >
-        {CARD_TILTS.slice(0, drawnCardCount).map((rotate, index) => (
+        {drawnCards.map(({ rotate }, index) => (
           <View
             key={rotate}
             style={[styles.card, { top: index * CARD_SPACING + 2, transform: [{ rotate }] }]}
           />
         ))}
-        <Column align="center" justify="center" style={[styles.box, styles[tone]]}>
-          <AppText variant="screenTitle" color={tone} isTabular maxFontSizeMultiplier={1.2}>
+        <Column align="center" justify="center" style={[styles.box, styles[state]]}>
+          <AppText
+            variant="screenTitle"
+            color={COUNT_COLORS[state]}
+            isTabular
+            maxFontSizeMultiplier={1.2}
+          >
             {cardCount}
           </AppText>
         </Column>
@@ -49,30 +66,31 @@ function CardBox({ box, cardCount, drawnCardCount }: CardBoxProps): ReactElement
       <AppText variant="tag" align="center" maxFontSizeMultiplier={1.2} style={styles.label}>
         {`Box ${box}`}
       </AppText>
-      <AppText variant="caption" align="center" maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant="caption"
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {interval}
       </AppText>
     </Column>
   );
 }
 
-/** Draws the five boxes, each with a stack of cards in proportion to its count. */
+/** Draws the five boxes, each with its count and a stack of cards. */
 export function BoxShelf({ boxCounts }: Pick<DeckCounts, 'boxCounts'>): ReactElement {
-  const fullStackCount = Math.max(...boxCounts, CARD_TILTS.length);
   return (
     <Row gap={6} align="flex-end">
-      {BOXES.map((box, index) => {
-        const cardCount = boxCounts[index] ?? 0;
-        const drawnCardCount = Math.ceil((cardCount * CARD_TILTS.length) / fullStackCount);
-        return (
-          <CardBox key={box} box={box} cardCount={cardCount} drawnCardCount={drawnCardCount} />
-        );
-      })}
+      {BOXES.map((box, index) => (
+        <CardBox key={box} box={box} cardCount={boxCounts[index] ?? 0} />
+      ))}
     </Row>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ colors, tones, isDark }) => ({
   card: {
     position: 'absolute',
     left: '12%',
@@ -89,8 +107,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderBottomLeftRadius: RADII.button,
     borderBottomRightRadius: RADII.button,
   },
-  neutral: { backgroundColor: tones.neutral.tint },
-  strong: { backgroundColor: tones.strong.tint },
-  primary: { backgroundColor: tones.primary.tint },
+  empty: { backgroundColor: colors.inset },
+  learning: { backgroundColor: isDark ? colors.orbitInner : colors.navy },
+  mastered: { backgroundColor: colors.lime },
   label: { marginTop: 6 },
 }));

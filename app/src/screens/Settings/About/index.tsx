@@ -54,6 +54,9 @@ export function AboutScreen(): ReactElement {
           </Fragment>
         ))}
       </Card>
+      <AppText variant="caption">
+        These libraries bring in other components, each under its own license.
+      </AppText>
     </SettingsLayout>
   );
 }

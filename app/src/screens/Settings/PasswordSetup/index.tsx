@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, Card, Divider } from '../../../components/atoms';
-import { InlineError } from '../../../components/molecules';
+import { InlineError, PageHeading } from '../../../components/molecules';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { accountApi, useRequestEmailCodeMutation } from '../../../store/api/accountApi';
@@ -52,6 +52,7 @@ export function PasswordSetupScreen({
   );
   return (
     <SettingsLayout title="Password" footer={footer}>
+      <PageHeading title="Pick a new password" subtitle="It takes two quick steps." />
       <Card>
         <FactRow
           icon="mail"
@@ -63,7 +64,7 @@ export function PasswordSetupScreen({
         <FactRow
           icon="lock"
           tone="soft"
-          title="Then pick a password"
+          title="Then type the password"
           detail="You stay signed in here. Your other devices are signed out."
         />
       </Card>

@@ -40,6 +40,11 @@ export function ProfileDetailsScreen({
 
   if (!draft) return null;
 
+  function discardChanges(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
   const footer = (
     <>
       {save.error && <InlineError message={save.error.message} />}
@@ -69,7 +74,7 @@ export function ProfileDetailsScreen({
             {
               label: 'Discard',
               variant: 'danger',
-              onPress: () => navigation.dispatch(blockedAction),
+              onPress: () => discardChanges(blockedAction),
             },
           ]}
           dismissLabel="Keep editing"

@@ -38,7 +38,7 @@ export function CardPage({
     void dispatch(reviewCard(card, chosenIndex)).then(onAnswered);
   }
 
-  if (step === 'quiz') {
+  if (step === 'quiz' || result) {
     const footer = (
       <>
         <ScheduleStatus card={card} result={result} />
@@ -53,7 +53,12 @@ export function CardPage({
     );
     return (
       <ScreenLayout header={header} footer={footer}>
-        <CardQuiz card={card} result={result} onChoose={handleChoose} />
+        <CardQuiz
+          card={card}
+          result={result}
+          onChoose={handleChoose}
+          onReread={() => setStep('explanation')}
+        />
       </ScreenLayout>
     );
   }
@@ -79,4 +84,4 @@ export function CardPage({
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });

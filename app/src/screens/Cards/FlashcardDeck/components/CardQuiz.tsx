@@ -1,7 +1,7 @@
 import type { Flashcard } from '@droplight/core/contract/flashcards';
 import { useRef, type ReactElement } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { Card, Row, Tag } from '../../../../components/atoms';
+import { Button, Card, Row, Tag } from '../../../../components/atoms';
 import { AnswerChoices, QuestionStem } from '../../../../components/organisms';
 import { ScreenScroll } from '../../../../components/templates';
 import { useReduceMotion } from '../../../../hooks/useReduceMotion';
@@ -15,9 +15,10 @@ interface CardQuizProps {
   card: Flashcard;
   result: CardResult | undefined;
   onChoose: (chosenIndex: number) => void;
+  onReread: () => void;
 }
 
-export function CardQuiz({ card, result, onChoose }: CardQuizProps): ReactElement {
+export function CardQuiz({ card, result, onChoose, onReread }: CardQuizProps): ReactElement {
   const { quiz } = card;
   const scrollRef = useRef<ScrollView>(null);
   const { height } = useWindowDimensions();
@@ -42,10 +43,12 @@ export function CardQuiz({ card, result, onChoose }: CardQuizProps): ReactElemen
         correctIndex={result && quiz.correctIndex}
         onChoose={onChoose}
       />
-      {result && (
+      {result ? (
         <Card onLayout={revealExplanation}>
           <QuestionReview question={quiz} chosenIndex={result.chosenIndex} />
         </Card>
+      ) : (
+        <Button label="Read the card again" variant="link" icon="undo" onPress={onReread} />
       )}
     </ScreenScroll>
   );

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
-import { Animated, Pressable, View, type ViewStyle } from 'react-native';
+import { Animated, Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { StudyCard } from '../../../../store/cards/selectStudyCards';
 import { createThemedStyles, RADII } from '../../../../theme';
 import { useSpringValue } from '../hooks/useSpringValue';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
+
+const CARD_HEIGHT = 500;
+/** Keeps the card above the footer on a short screen. A long explanation still makes it taller. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.64;
 
 interface FlipCardProps {
   card: StudyCard;
@@ -43,11 +47,12 @@ function createEntranceStyle(entrance: Animated.Value): AnimatedStyle {
 
 export function FlipCard({ card, isFlipped, remainingCount, onFlip }: FlipCardProps): ReactElement {
   const styles = useStyles();
+  const minHeight = Math.min(CARD_HEIGHT, useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO);
   const flip = useSpringValue(isFlipped ? 1 : 0);
   const entrance = useSpringValue(1, 0);
 
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, { minHeight }]}>
       {remainingCount > 1 && <View style={[styles.stackedCard, styles.thirdCard]} />}
       {remainingCount > 0 && <View style={[styles.stackedCard, styles.secondCard]} />}
       <Animated.View style={[styles.filling, createEntranceStyle(entrance)]}>
@@ -76,13 +81,13 @@ export function FlipCard({ card, isFlipped, remainingCount, onFlip }: FlipCardPr
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
-  stack: { flexGrow: 1, paddingBottom: 16 },
+const useStyles = createThemedStyles(({ colors }) => ({
+  stack: { paddingBottom: 16 },
   filling: { flexGrow: 1 },
   pressed: { transform: [{ scale: 0.985 }] },
   // Out of the layout, so that the visible face alone sets the height.
   hiddenFace: { position: 'absolute', inset: 0, overflow: 'hidden' },
   stackedCard: { position: 'absolute', borderRadius: RADII.sheet },
-  secondCard: { top: 32, left: 12, right: 12, bottom: 8, backgroundColor: colors.lime },
-  thirdCard: { top: 64, left: 24, right: 24, bottom: 0, backgroundColor: tones.soft.tint },
+  secondCard: { top: 32, left: 12, right: 12, bottom: 8, backgroundColor: colors.orbitInner },
+  thirdCard: { top: 64, left: 24, right: 24, bottom: 0, backgroundColor: colors.lime },
 }));

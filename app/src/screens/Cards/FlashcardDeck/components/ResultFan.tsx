@@ -5,7 +5,7 @@ import type { CardResult } from '../../../../store/cards/reviewCard';
 import { BRAND_COLORS, RADII } from '../../../../theme';
 import { useSpringValue } from '../hooks/useSpringValue';
 
-const MAX_SPREAD_DEG = 64;
+const MAX_SPREAD_DEG = 54;
 const MAX_STEP_DEG = 15;
 /** The distance from a card's center down to the point around which the cards rotate. */
 const PIVOT_DISTANCE = 165;
@@ -49,7 +49,7 @@ export function ResultFan({ results }: { results: CardResult[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  fan: { height: 104, alignSelf: 'stretch' },
+  fan: { height: 112, alignSelf: 'stretch' },
   card: {
     position: 'absolute',
     width: 60,

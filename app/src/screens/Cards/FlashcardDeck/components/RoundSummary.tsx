@@ -22,7 +22,7 @@ interface RoundSummaryProps {
 
 function formatVerdict(missedCount: number): string {
   if (missedCount === 0) return 'Clean work. Not one miss.';
-  return `You'll get another shot at ${formatCount(missedCount, 'card')} tomorrow.`;
+  return `${formatCount(missedCount, 'card')} to try again tomorrow.`;
 }
 
 export function RoundSummary({ results, deckCounts }: RoundSummaryProps): ReactElement {

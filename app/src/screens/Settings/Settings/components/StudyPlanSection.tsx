@@ -18,6 +18,8 @@ export function StudyPlanSection({ profile }: { profile: Profile }): ReactElemen
     <>
       <SectionHeading title="Studying" />
       <Card gap={14}>
+        <ReminderFields value={profile} onChange={saveChange} />
+        <Divider />
         <PickerField
           label="Target areas"
           icon="target"
@@ -25,8 +27,6 @@ export function StudyPlanSection({ profile }: { profile: Profile }): ReactElemen
           onPress={() => setIsSheetOpen(true)}
         />
         <ExamDateField value={profile.examDate} onChange={(examDate) => saveChange({ examDate })} />
-        <Divider />
-        <ReminderFields value={profile} onChange={saveChange} />
       </Card>
       {isSheetOpen && (
         <TargetAreasSheet
