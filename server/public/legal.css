@@ -215,6 +215,9 @@ input {
   background: var(--card);
   color: var(--heading);
 }
+input:focus-visible {
+  outline-offset: -1px;
+}
 input[name='code'] {
   font-size: 1.375rem;
   font-weight: 700;

@@ -84,10 +84,10 @@ describe('the build', () => {
     }
     await server.post(`${runPath}/grade`, { chosenCause: content.rootCause }, headers);
 
+    const readRun = async () => (await server.get(runPath, headers)).body;
+    await expect.poll(readRun, POLL_OPTIONS).not.toMatchObject({ status: 'grading' });
     // The rules award at most 85 points, so a higher grade shows that the judge credited reasons.
-    await expect
-      .poll(async () => (await server.get(runPath, headers)).body.grade, POLL_OPTIONS)
-      .toBeGreaterThan(85);
+    expect((await readRun()).grade).toBeGreaterThan(85);
   });
 });
 

@@ -41,12 +41,13 @@ const ACCESS_SECTION = renderSection(
   'Who can see it',
   html`<ul>
     <li>
-      <strong>Other learners</strong> see your display name, rating, tier and rank. An opponent also
-      sees how you did in your match. They never see your email address or test scores.
+      <strong>Other learners</strong> see your display name, rating, tier, rank and match record. An
+      opponent also sees how you did in your match. They never see your email address or test
+      scores.
     </li>
     <li>
       <strong>Our content editors</strong> see the reports you send, the case work behind a grade
-      you report, and answer totals for each question.
+      you report, and answer totals for each question, all without your name or email address.
     </li>
     <li>
       <strong>Apple and Google</strong> handle their own sign-in and payments under their own
@@ -87,7 +88,8 @@ const CHOICES_SECTION = renderSection(
       You can change your profile or delete your account in the app's Settings, or
       <a href="/delete-account">delete it on the web</a>. Deleting removes your records from our
       database at once. Matches stay in your opponents' history, with nothing that identifies you.
-      Copies in backups last until those backups are replaced.
+      An Apple token is kept only to disconnect your Apple account. Copies in backups last until
+      those backups are replaced.
     </p>
     <p>
       Write to us for a copy of your data, to correct it, or to object to how we use it. You can

@@ -30,11 +30,10 @@ const config = { rateLimit: { max: 60 } };
 const response = { 200: { content: { 'text/html': { schema: z.string() } } } };
 const submittedFormSchema = z.object({ email: z.string() }).catch({ email: '' });
 
-function sendPage(reply: FastifyReply, page: Page, operator: Operator): FastifyReply {
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('cache-control', 'no-store')
-    .send(renderDocument(page, operator).markup);
+/** Sets the headers of an HTML reply and returns its body. */
+function renderReply(reply: FastifyReply, page: Page, operator: Operator): string {
+  void reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
+  return renderDocument(page, operator).markup;
 }
 
 function getFormErrorMessage(error: FastifyError): string {
@@ -52,7 +51,7 @@ function createFormErrorHandler(
     if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
     const { email } = submittedFormSchema.parse(request.body);
     const page = createFormPage({ email, errorMessage: getFormErrorMessage(error) });
-    void sendPage(reply.status(statusCode), page, operator);
+    void reply.status(statusCode).send(renderReply(reply, page, operator));
   };
 }
 
@@ -60,7 +59,7 @@ function registerDeletionRoutes(app: App, context: ServerContext): void {
   const { operator } = context;
 
   app.get('/delete-account', { schema: { response } }, (_request, reply) =>
-    sendPage(reply, createEmailFormPage({ email: '', errorMessage: null }), operator),
+    renderReply(reply, createEmailFormPage({ email: '', errorMessage: null }), operator),
   );
 
   app.post(
@@ -72,7 +71,7 @@ function registerDeletionRoutes(app: App, context: ServerContext): void {
     },
     async ({ body: { email } }, reply) => {
       await sendEmailCode(context, email);
-      return sendPage(reply, createCodeFormPage({ email, errorMessage: null }), operator);
+      return renderReply(reply, createCodeFormPage({ email, errorMessage: null }), operator);
     },
   );
 
@@ -85,7 +84,11 @@ function registerDeletionRoutes(app: App, context: ServerContext): void {
     },
     async ({ body }, reply) => {
       const wasDeleted = await deleteAccountWithCode(context, body);
-      return sendPage(reply, wasDeleted ? ACCOUNT_DELETED_PAGE : ACCOUNT_NOT_FOUND_PAGE, operator);
+      return renderReply(
+        reply,
+        wasDeleted ? ACCOUNT_DELETED_PAGE : ACCOUNT_NOT_FOUND_PAGE,
+        operator,
+      );
     },
   );
 }
@@ -97,10 +100,10 @@ export const legalFeature: Feature = {
     await app.register(staticFiles, { root: ASSET_DIRECTORIES, prefix: '/assets/', maxAge: '1h' });
 
     app.get('/privacy', { schema: { response } }, (_request, reply) =>
-      sendPage(reply, createPrivacyPage(operator), operator),
+      renderReply(reply, createPrivacyPage(operator), operator),
     );
     app.get('/terms', { schema: { response } }, (_request, reply) =>
-      sendPage(reply, createTermsPage(operator), operator),
+      renderReply(reply, createTermsPage(operator), operator),
     );
     registerDeletionRoutes(app, context);
   },
