@@ -6,7 +6,10 @@ export const contentKeySchema = z
   .max(80)
   .regex(/^[a-z0-9][a-z0-9._-]*$/, 'Use lowercase letters, digits and hyphens.');
 
-export const focusAreaCodeSchema = z.string().regex(/^A[1-8]\.[A-Z]$/, 'Use a code such as A5.C.');
+export const focusAreaCodeSchema = z
+  .string()
+  .min(1, { error: 'This cannot be empty.', abort: true })
+  .regex(/^A[1-8]\.[A-Z]$/, 'Use a code such as A5.C.');
 
 export const difficultySchema = z.int().min(1).max(5);
 

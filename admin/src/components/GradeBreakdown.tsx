@@ -3,6 +3,7 @@ import { LabeledBar } from '@droplight/app/src/components/molecules';
 import { RUBRIC_PARTS } from '@droplight/app/src/screens/Scenarios/rubricParts';
 import { LedgerRow } from '@droplight/app/src/screens/Scenarios/ScenarioFeedback/components/LedgerRow';
 import type { GradeResult } from '@droplight/core/contract/grading';
+import { PASS_THRESHOLD_PCT } from '@droplight/core/rules/marking';
 import type { ReactElement } from 'react';
 
 export function GradeBreakdown({ result }: { result: GradeResult }): ReactElement {
@@ -15,6 +16,7 @@ export function GradeBreakdown({ result }: { result: GradeResult }): ReactElemen
             percent={grade}
             value={String(grade)}
             caption="of 100"
+            color={grade >= PASS_THRESHOLD_PCT ? 'accent' : 'danger'}
             accessibleLabel={`Grade ${grade} of 100`}
           />
           <Column isFlexible gap={8}>

@@ -1,9 +1,6 @@
 * {
   box-sizing: border-box;
 }
-html {
-  scroll-padding-block: 24px 140px;
-}
 body {
   margin: 0;
   background: var(--page);

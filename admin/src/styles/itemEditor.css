@@ -4,7 +4,7 @@
   max-width: 391px;
 }
 .side-tab {
-  max-height: calc(100vh - 164px);
+  max-height: calc(100vh - 150px);
   overflow-y: auto;
   border-radius: 16px;
   scrollbar-width: thin;

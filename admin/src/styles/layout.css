@@ -48,7 +48,10 @@
   width: 100%;
   max-width: 1320px;
   margin-inline: auto;
-  padding: 28px 28px 14px 24px;
+  padding: 28px 28px 0 24px;
+  &:not(:has(.action-bar)) {
+    padding-bottom: 28px;
+  }
 }
 .page-title {
   margin-bottom: 4px;
@@ -126,14 +129,19 @@
     color: var(--white);
   }
 }
+/* Keeps a focused control clear of the action bar. */
+.columns :is(input, select, textarea, button) {
+  scroll-margin-block: 40px 100px;
+}
 .action-bar {
   position: sticky;
-  bottom: 14px;
+  bottom: 0;
   z-index: 2;
   margin-top: auto;
   padding: 12px 12px 12px 16px;
   border: 1px solid var(--hairline);
-  border-radius: 16px;
+  border-bottom: 0;
+  border-radius: 16px 16px 0 0;
   background: var(--card);
   box-shadow: var(--shadow-raised);
 }

@@ -24,6 +24,13 @@
     min-height: 40px;
   }
 }
+.report-link {
+  text-decoration: none;
+  &:hover {
+    border-color: var(--accent);
+    background: var(--selected-tint);
+  }
+}
 .drop-zone {
   align-items: center;
   padding: 40px 20px;
@@ -116,7 +123,9 @@ textarea.paste-box {
     border-color: transparent;
     background: var(--page);
   }
-  &:enabled:hover,
+  &:enabled:hover {
+    border-color: var(--controlOutline);
+  }
   &[aria-current='date'] {
     border-color: var(--accent);
     background: var(--selected-tint);

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Navigate } from 'react-router';
 import { Banner } from '../../components/Banner';
+import { ActionButton } from '../../components/buttons';
 import { FormChecksContext } from '../../forms/FieldProblems';
 import { getItemPath } from '../../itemSections';
 import { AnswerStatsPanel } from './AnswerStatsPanel';
@@ -47,7 +48,12 @@ export function ItemForm({ kind, item }: { kind: ItemKind; item?: ItemDetail }):
       <FormChecksContext value={{ problems, isSubmitted }}>
         <ItemHeading kind={kind} item={item} />
         {editor.isRecovered && (
-          <Banner tone="info">Your unsaved changes from earlier are back in the form.</Banner>
+          <Banner
+            tone="info"
+            actions={<ActionButton onClick={editor.discardChanges}>Discard them</ActionButton>}
+          >
+            Your unsaved changes from earlier are back in the form.
+          </Banner>
         )}
         {item && <ItemReports reference={{ kind, key: item.key }} />}
         {values.kind === 'scenario' ? (

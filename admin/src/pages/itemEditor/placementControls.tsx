@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FocusAreaOptions } from '../../components/FocusAreaOptions';
+import { FocusAreaSelect } from '../../components/FocusAreaSelect';
 import { SelectControl } from '../../forms/choiceControls';
 import { LabeledControl } from '../../forms/LabeledControl';
 import { useField } from '../../forms/useField';
@@ -14,12 +14,12 @@ export function FocusAreaControl(): ReactElement {
   return (
     <LabeledControl name="focusArea" label="Focus area">
       {(controlProps) => (
-        <select {...controlProps} value={code} onChange={({ target }) => setCode(target.value)}>
-          <option value="" disabled>
-            Choose one
-          </option>
-          <FocusAreaOptions />
-        </select>
+        <FocusAreaSelect
+          {...controlProps}
+          emptyLabel="Choose one"
+          value={code}
+          onChange={({ target }) => setCode(target.value)}
+        />
       )}
     </LabeledControl>
   );

@@ -1,7 +1,7 @@
 import type { ItemKind } from '@droplight/core/authoring/drafts';
 import { getAreaCode } from '@droplight/core/rules/areas';
 import type { ReactElement } from 'react';
-import { FocusAreaOptions } from '../../components/FocusAreaOptions';
+import { FocusAreaSelect } from '../../components/FocusAreaSelect';
 import { Glyph } from '../../components/Glyph';
 import { Segments } from '../../components/Segments';
 import { toChoices } from '../../forms/choiceControls';
@@ -35,14 +35,13 @@ export function ItemFilters({ kind }: { kind: ItemKind }): ReactElement {
           onChange={({ target }) => updateFilters({ search: target.value })}
         />
       </label>
-      <select
+      <FocusAreaSelect
         aria-label="Area"
+        emptyLabel="All areas"
+        hasWholeAreas
         value={filters.focusArea ?? filters.area ?? ''}
         onChange={({ target }) => selectArea(target.value)}
-      >
-        <option value="">All areas</option>
-        <FocusAreaOptions hasWholeAreas />
-      </select>
+      />
       {kind === 'question' && (
         <select
           aria-label="Pool"

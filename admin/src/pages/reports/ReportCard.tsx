@@ -8,6 +8,7 @@ import { requestApi } from '../../api/requestApi';
 import { AreaBadge, Badge } from '../../components/Badge';
 import { FailureBanner } from '../../components/Banner';
 import { ActionButton } from '../../components/buttons';
+import { Glyph } from '../../components/Glyph';
 import { formatTimestamp } from '../../formatting';
 import { getItemPath } from '../../itemSections';
 import { ReportedRunDialog } from './ReportedRunDialog';
@@ -41,10 +42,11 @@ export function ReportCard({
         </header>
         {report.comment && <blockquote>{report.comment}</blockquote>}
         {hasItemLink && (
-          <p className="inset row top">
+          <Link className="inset row report-link" to={getItemPath(item)}>
             <AreaBadge code={item.focusArea} />
-            <Link to={getItemPath(item)}>{item.title}</Link>
-          </p>
+            <span className="grow">{item.title}</span>
+            <Glyph name="chevronRight" size={16} />
+          </Link>
         )}
         <FailureBanner error={resolve.error} />
       </div>

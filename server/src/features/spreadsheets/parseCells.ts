@@ -1,4 +1,4 @@
-import { contentKeySchema } from '@droplight/core/authoring/fields';
+import { contentKeySchema, difficultySchema } from '@droplight/core/authoring/fields';
 import type { AreaPlan } from '@droplight/core/contract/admin/planning';
 import {
   OPTION_LETTERS,
@@ -7,15 +7,12 @@ import {
   type QuestionFormat,
 } from '@droplight/core/rules/questionFormat';
 import { normalizeName, type Cells, type Column } from './columns.ts';
+import { foldText } from './textFolding.ts';
 
 /** Refuses one row. `message` is shown to the editor. */
 export class RowError extends Error {}
 
 const ANSWER_LETTER_PATTERN = /^(?:option\s*)?\(?([a-d])[.)]?$/i;
-
-export function normalizeSpacingAndCase(text: string): string {
-  return text.normalize('NFC').toLowerCase().replace(/\s+/g, ' ');
-}
 
 export function parseKey(text: string): string {
   const key = text.toLowerCase().replace(/\s+/g, '-');
@@ -55,7 +52,7 @@ export function parseAnswer(text: string, options: readonly string[]): number {
   if (text === '') throw new RowError('Answer: This cannot be empty. Use A, B, C or D.');
   const letter = ANSWER_LETTER_PATTERN.exec(text)?.[1]?.toUpperCase();
   const letterIndex = OPTION_LETTERS.findIndex((candidate) => candidate === letter);
-  const textIndex = options.map(normalizeSpacingAndCase).indexOf(normalizeSpacingAndCase(text));
+  const textIndex = options.map(foldText).indexOf(foldText(text));
 
   if (letterIndex === -1 && textIndex === -1) {
     throw new RowError(`Answer: "${text}" is neither A, B, C or D nor the text of an option.`);
@@ -72,7 +69,8 @@ export function parseAnswer(text: string, options: readonly string[]): number {
 /** Returns undefined for a blank cell. */
 export function parseDifficulty(text: string | undefined): number | undefined {
   if (!text) return undefined;
-  if (/^[1-5]([.,]0{1,2})?$/.test(text)) return Number.parseInt(text, 10);
+  const difficulty = Number(text.normalize('NFKC').replace(',', '.'));
+  if (difficultySchema.safeParse(difficulty).success) return difficulty;
   throw new RowError(`Difficulty: "${text}" is not a whole number from 1 to 5.`);
 }
 

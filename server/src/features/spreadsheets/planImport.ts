@@ -8,6 +8,7 @@ import type { BankItem } from './loadBankItems.ts';
 import { parseFocusArea, RowError } from './parseCells.ts';
 import type { SourceRow } from './readRows.ts';
 import { RowMatcher } from './rowMatcher.ts';
+import { foldTypography } from './textFolding.ts';
 
 const MAX_TITLE_LENGTH = 200;
 
@@ -36,7 +37,9 @@ function acceptRow(row: SourceRow, areas: readonly AreaPlan[], matcher: RowMatch
   const { key, stored, warnings: matchWarnings } = matcher.matchRow(row, focusArea);
   const { draft, warnings: draftWarnings } = buildDraft(row.cells, focusArea, stored?.draft);
 
-  const changes = stored ? compareDrafts(stored.draft, draft) : [];
+  const changes = (stored ? compareDrafts(stored.draft, draft) : []).filter(
+    ({ before, after }) => foldTypography(before) !== foldTypography(after),
+  );
   const warnings = [...row.warnings, ...matchWarnings, ...draftWarnings];
   const outcome = { ...identifyRow(row), key, errors: [], warnings, changes };
   if (stored && changes.length === 0) return { outcome: { ...outcome, status: 'unchanged' } };

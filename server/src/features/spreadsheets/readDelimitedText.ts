@@ -1,7 +1,16 @@
+import { MAX_IMPORT_ROWS } from '@droplight/core/contract/admin/spreadsheets';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
-import { createFileError, isHeaderRow, MAX_HEADER_ROW_NUMBER, type Sheet } from './sheet.ts';
+import {
+  createFileError,
+  createRowLimitError,
+  isHeaderRow,
+  MAX_HEADER_ROW_NUMBER,
+  type Sheet,
+} from './sheet.ts';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
+// Checked before parsing. It leaves room for empty rows and line breaks inside cells.
+const MAX_LINE_COUNT = 10 * MAX_IMPORT_ROWS;
 const NOT_UTF8_MESSAGE =
   'This file is not UTF-8 text. In your spreadsheet, choose Save As and pick "CSV UTF-8" or "Excel Workbook (.xlsx)".';
 
@@ -14,8 +23,7 @@ function decodeText(bytes: Uint8Array): string {
 }
 
 /** Returns the delimiter of the header row. Title rows and cell text would mislead a count. */
-function findDelimiter(text: string): string | undefined {
-  const lines = text.split(/\r\n|\n|\r/, MAX_HEADER_ROW_NUMBER);
+function findDelimiter(lines: string[]): string | undefined {
   return DELIMITERS.find((delimiter) => lines.some((line) => isHeaderRow(line.split(delimiter))));
 }
 
@@ -36,7 +44,9 @@ export function readDelimitedText(bytes: Uint8Array): Sheet {
   const text = decodeText(bytes);
   // UTF-16 without a byte order mark is valid UTF-8 that is full of NULs.
   if (text.includes('\0')) throw createFileError(NOT_UTF8_MESSAGE);
-  const delimiter = findDelimiter(text);
+  const lines = text.split(/\r\n|\n|\r/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) throw createRowLimitError();
+  const delimiter = findDelimiter(lines.slice(0, MAX_HEADER_ROW_NUMBER));
   try {
     return { name: '', rows: delimiter ? parse(text, createParserOptions(delimiter)) : [] };
   } catch (error) {

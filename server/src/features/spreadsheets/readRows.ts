@@ -1,18 +1,20 @@
 import { MAX_IMPORT_ROWS } from '@droplight/core/contract/admin/spreadsheets';
 import { normalizeText } from '@droplight/core/rules/text';
-import { ApiError } from '../../http/apiError.ts';
 import { unescapeCell } from './cellEscaping.ts';
 import { REQUIRED_COLUMNS, type Cells, type Column } from './columns.ts';
 import { readDelimitedText } from './readDelimitedText.ts';
 import { readWorkbook } from './readWorkbook.ts';
 import {
   createFileError,
+  createRowLimitError,
   isHeaderRow,
   mapHeadings,
   MAX_HEADER_ROW_NUMBER,
   type CellValue,
   type Sheet,
 } from './sheet.ts';
+
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|DIV\/0!|[A-Z]+!)$/;
 
 export interface SpreadsheetFile {
   name: string;
@@ -57,8 +59,13 @@ function readRow(values: CellValue[], columns: Table['columns'], location: strin
   for (const [index, column] of columns.entries()) {
     if (!column) continue;
     const value = values[index];
-    row.cells[column] = toText(value);
-    if (value instanceof Date) {
+    const text = toText(value);
+    row.cells[column] = text;
+    if (FORMULA_ERROR_PATTERN.test(text)) {
+      row.errors.push(
+        `The cell under ${column} holds the formula error ${text}. Format it as Text and type it again.`,
+      );
+    } else if (value instanceof Date) {
       row.errors.push(
         `The spreadsheet turned the cell under ${column} into a date or time. Format it as Text and type it again.`,
       );
@@ -111,9 +118,6 @@ export async function readRows({
   }
 
   const rows = tables.flatMap((table) => readTable(table, tables.length === 1));
-  if (rows.length > MAX_IMPORT_ROWS) {
-    const message = `That file has over ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it into smaller files.`;
-    throw new ApiError(413, 'too_large', message);
-  }
+  if (rows.length > MAX_IMPORT_ROWS) throw createRowLimitError();
   return { rows, warnings: describeIgnoredParts(sheets, tables) };
 }

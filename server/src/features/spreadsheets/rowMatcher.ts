@@ -4,8 +4,9 @@ import { getAreaCode } from '@droplight/core/rules/areas';
 import { indexBy } from '@droplight/core/rules/collections';
 import { listOptions } from './buildDraft.ts';
 import type { BankItem } from './loadBankItems.ts';
-import { normalizeSpacingAndCase, parseKey, RowError } from './parseCells.ts';
+import { parseKey, RowError } from './parseCells.ts';
 import type { SourceRow } from './readRows.ts';
+import { foldText } from './textFolding.ts';
 
 const FINGERPRINT_LENGTH = 12;
 
@@ -21,8 +22,8 @@ function calculateFingerprint(question: {
   options: string[];
 }): string {
   const { focusArea, stem, options } = question;
-  const sortedOptions = options.map(normalizeSpacingAndCase).sort();
-  const identity = [getAreaCode(focusArea), normalizeSpacingAndCase(stem), sortedOptions];
+  const sortedOptions = options.map(foldText).sort();
+  const identity = [getAreaCode(focusArea), foldText(stem), sortedOptions];
   return hash('sha256', JSON.stringify(identity)).slice(0, FINGERPRINT_LENGTH);
 }
 
@@ -38,7 +39,7 @@ export class RowMatcher {
     this.#itemsByKey = indexBy(items, ({ key }) => key);
     this.#itemsByQuizKey = indexBy(items, ({ quizKey }) => quizKey);
     this.#itemsByFingerprint = indexBy(items, ({ draft }) => calculateFingerprint(draft));
-    this.#itemsByStem = indexBy(items, ({ draft }) => normalizeSpacingAndCase(draft.stem));
+    this.#itemsByStem = indexBy(items, ({ draft }) => foldText(draft.stem));
   }
 
   /** @throws {RowError} if the ID is unusable or an earlier row describes the same item. */
@@ -71,7 +72,7 @@ export class RowMatcher {
 
   #listWarnings(stored: BankItem | undefined, stem: string): string[] {
     if (stored) return stored.isActive ? [] : [`${stored.key} is retired, and stays retired.`];
-    const similar = this.#itemsByStem.get(normalizeSpacingAndCase(stem));
+    const similar = this.#itemsByStem.get(foldText(stem));
     return similar
       ? [`${similar.key} asks the same question. To replace it, give this row that ID.`]
       : [];

@@ -1,3 +1,4 @@
+import { MAX_IMPORT_ROWS } from '@droplight/core/contract/admin/spreadsheets';
 import { countWhere } from '@droplight/core/rules/collections';
 import { ApiError } from '../../http/apiError.ts';
 import { findColumn, REQUIRED_COLUMNS, type Column } from './columns.ts';
@@ -16,6 +17,11 @@ export interface Sheet {
 /** Returns the refusal of a whole file. */
 export function createFileError(message: string, cause?: unknown): ApiError {
   return new ApiError(400, 'unreadable_file', message, { cause });
+}
+
+export function createRowLimitError(): ApiError {
+  const message = `That file has over ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it into smaller files.`;
+  return new ApiError(413, 'too_large', message);
 }
 
 export function mapHeadings(row: readonly CellValue[]): (Column | undefined)[] {

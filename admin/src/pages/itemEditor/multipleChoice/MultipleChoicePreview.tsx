@@ -1,58 +1,63 @@
-import { AppText, Card } from '@droplight/app/src/components/atoms';
+import { AppText, Card, Divider, IconTile, Row } from '@droplight/app/src/components/atoms';
 import {
   AnswerChoices,
   AnswerExplanation,
   QuestionStem,
 } from '@droplight/app/src/components/organisms';
-import { CardBack } from '@droplight/app/src/screens/Cards/FlashcardDeck/components/CardBack';
-import type { Question } from '@droplight/core/contract/questions';
+import type { FlashcardDraft } from '@droplight/core/authoring/drafts';
+import { getAreaCode } from '@droplight/core/rules/areas';
 import type { ReactElement } from 'react';
 import { useFigureResolver } from '../figures/useFigureResolver';
 import type { MultipleChoiceValues } from '../formValues';
 import { PhoneScreen } from '../PhoneScreen';
-import { createPreviewIdentity } from '../previewIdentity';
+
+type CardText = Pick<FlashcardDraft, 'focusArea' | 'concept' | 'cardExplanation'>;
+
+function ConceptCard({ card }: { card: CardText }): ReactElement {
+  const areaCode = getAreaCode(card.focusArea);
+  return (
+    <Card padding={20} gap={14}>
+      <Row gap={12}>
+        {card.focusArea !== '' && <IconTile icon={areaCode} tone={areaCode} size={40} />}
+        <AppText variant="screenTitle" isFlexible>
+          {card.concept || 'The concept'}
+        </AppText>
+      </Row>
+      <Divider />
+      <AppText variant="question" color="body">
+        {card.cardExplanation}
+      </AppText>
+    </Card>
+  );
+}
 
 export function MultipleChoicePreview({ values }: { values: MultipleChoiceValues }): ReactElement {
   const resolveFigure = useFigureResolver();
-  const { correctIndex } = values;
-  const identity = createPreviewIdentity(values.focusArea);
-  const question: Question = {
-    pool: 'card',
-    ...values,
-    ...identity,
-    correctIndex: correctIndex ?? 0,
-    figure: resolveFigure(values.figure),
-    takeaway: values.takeaway ?? undefined,
-  };
+  const { stem, options, correctIndex } = values;
+  const figure = resolveFigure(values.figure);
+  const takeaway = values.takeaway ?? undefined;
 
   return (
     <PhoneScreen>
-      {values.kind === 'flashcard' && (
-        <CardBack
-          card={{
-            ...identity,
-            concept: values.concept,
-            explanation: values.cardExplanation,
-            quizQuestionId: question.id,
-            quiz: question,
-          }}
-        />
-      )}
+      {values.kind === 'flashcard' && <ConceptCard card={values} />}
       <Card>
-        {question.stem || question.figure ? (
-          <QuestionStem question={question} />
+        {stem || figure ? (
+          <QuestionStem question={{ stem, figure }} />
         ) : (
           <AppText color="muted">The question appears here as learners will see it.</AppText>
         )}
       </Card>
       <AnswerChoices
-        options={question.options}
+        options={options}
         chosenIndex={correctIndex}
         correctIndex={correctIndex ?? undefined}
       />
       {correctIndex !== null && (
         <Card>
-          <AnswerExplanation question={question} chosenIndex={correctIndex} />
+          <AnswerExplanation
+            question={{ ...values, correctIndex, takeaway }}
+            chosenIndex={correctIndex}
+          />
         </Card>
       )}
     </PhoneScreen>

@@ -14,9 +14,9 @@ import { OptionFields } from './OptionFields';
 const POOL_CHOICES = toChoices({ practice: 'Practice', exam: 'Exam' });
 
 const FORMAT_CHOICES = toChoices({
-  direct: 'Direct question',
-  completion: 'Sentence completion',
-  technicians: 'Technician A and B',
+  direct: 'Direct',
+  completion: 'Completion',
+  technicians: 'Technicians',
   except: 'EXCEPT',
   least: 'LEAST likely',
 } satisfies Record<QuestionFormat, string>);

@@ -1,10 +1,10 @@
 import { AppText } from '@droplight/app/src/components/atoms';
 import { RepairOrderCard } from '@droplight/app/src/screens/Scenarios/components/RepairOrderCard';
 import { FindingCard } from '@droplight/app/src/screens/Scenarios/ScenarioRunner/components/FindingCard';
+import { AREA_CODES, getAreaCode } from '@droplight/core/rules/areas';
 import type { ReactElement } from 'react';
 import { useFigureResolver } from '../figures/useFigureResolver';
 import { PhoneScreen } from '../PhoneScreen';
-import { createPreviewIdentity } from '../previewIdentity';
 import type { ScenarioValues } from './scenarioValues';
 
 /** Shows the finding of the test that is open in the form, or else the repair order. */
@@ -18,6 +18,7 @@ export function ScenarioPreview({
   const resolveFigure = useFigureResolver();
   const stepIndex = values.steps.findIndex(({ testId }) => testId === openTestId);
   const step = values.steps[stepIndex];
+  const areaCode = getAreaCode(values.focusArea || AREA_CODES[0]);
   return (
     <PhoneScreen>
       {step ? (
@@ -28,7 +29,7 @@ export function ScenarioPreview({
       ) : (
         <>
           <AppText variant="title">{values.title}</AppText>
-          <RepairOrderCard order={{ ...values, ...createPreviewIdentity(values.focusArea) }} />
+          <RepairOrderCard order={{ ...values, id: '', focusAreaId: '', areaCode }} />
           <AppText variant="caption" align="center">
             Open a test in the form to preview its finding.
           </AppText>

@@ -1,0 +1,70 @@
+import { getButton, tapButton } from '../support/actions.ts';
+import { auditAdminScreen, expect, fillFields, getField, getRegion, test } from './fixtures.ts';
+
+test('an edited case is test-played and graded before it is saved', async ({
+  page,
+  editor,
+  openAdmin,
+}) => {
+  const itemPath = '/items/scenario/a6-slow-crank-pickup';
+  const { draft } = await editor.read(itemPath);
+  await openAdmin('/cases?area=A6');
+  await expect(page.getByRole('table')).toBeVisible();
+  await auditAdminScreen(page, 'cases');
+  await page.getByRole('link', { name: draft.title }).click();
+  await expect(getRegion(page, 'Preview')).toContainText(draft.vehicle);
+  await auditAdminScreen(page, 'case');
+  const rootCauseLabel = `Cause ${draft.causeOptions.indexOf(draft.rootCause) + 1}`;
+  await fillFields(page, { [rootCauseLabel]: 'A reworded root cause' });
+
+  await tapButton(page, 'Test-play');
+  for (const testId of draft.expertPaths[0]) {
+    await getField(page, 'Test to run').selectOption(testId);
+    await fillFields(page, {
+      'Your reason': draft.steps.find((step) => step.testId === testId).ideas[0],
+    });
+    await tapButton(page, 'Run the test');
+  }
+  await getField(page, 'Your diagnosis').selectOption('A reworded root cause');
+  await tapButton(page, 'Grade this run');
+
+  await expect(page.getByRole('img', { name: /^Grade (8\d|9\d|100) of 100$/ })).toBeInViewport();
+  await auditAdminScreen(page, 'test-play');
+  expect((await editor.read(itemPath)).version).toBe(1);
+});
+
+test('a test that is added to a case is checked, previewed and saved', async ({
+  page,
+  editor,
+  openAdmin,
+}) => {
+  const { draft } = await editor.read('/items/scenario/a6-dead-by-morning');
+  const removedStep = draft.steps.find(({ role }) => role === 'waste');
+  await openAdmin('/cases/a6-dead-by-morning/edit');
+  await page.getByRole('button', { name: removedStep.label }).click();
+  await tapButton(page, 'Remove this test');
+  await tapButton(page, 'Add test');
+  await fillFields(page, {
+    Label: 'Check the washer fluid',
+    Finding: 'The reservoir is half full.',
+    Interpretation: 'It has no bearing on the battery.',
+    "Expert's reason": 'I would skip this.',
+  });
+  await getField(page, 'Common mistakes').pressSequentially('Low.\nDry.');
+  await expect(getRegion(page, 'Tests')).toContainText(
+    'A diagnostic test must rule out or confirm a cause.',
+  );
+  await expect(getRegion(page, 'Preview')).toContainText('The reservoir is half full.');
+  await getField(page, 'Label').scrollIntoViewIfNeeded();
+  await auditAdminScreen(page, 'case-test');
+  await getField(page, 'Role').selectOption('Wastes time');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('All changes saved')).toBeVisible();
+  const saved = await editor.read('/items/scenario/a6-dead-by-morning');
+  expect(saved.draft.steps).toEqual([
+    ...draft.steps.filter((step) => step !== removedStep),
+    expect.objectContaining({ role: 'waste', misconceptions: ['Low.', 'Dry.'] }),
+  ]);
+});
