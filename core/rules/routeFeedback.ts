@@ -11,34 +11,36 @@ import { formatCount } from './text.ts';
 
 const MAX_NAMED_STEPS = 2;
 const MAX_NAMED_CAUSES = 2;
+const ELIMINATION_PHRASES = ['was a good move: it ruled out', 'then cleared', 'took care of'];
 
 function describeElimination(reviewed: ReviewedStep, position: number): string {
   const causes = reviewed.eliminatedCauses;
   const suspects =
     causes.length > MAX_NAMED_CAUSES ? `${causes.length} suspects at once` : quoteAll(causes);
-  const name = capitalizeText(nameStep(reviewed));
-  return position === 0
-    ? `${name} was a good move: it ruled out ${suspects}.`
-    : `${name} then cleared ${suspects}.`;
+  return `${capitalizeText(nameStep(reviewed))} ${ELIMINATION_PHRASES[position]} ${suspects}.`;
 }
 
-function praiseSteps({ steps, provingStep }: RunReview): string[] {
-  const safeSteps = steps.filter((reviewed) => !reviewed.hazard && reviewed !== provingStep);
-  const basics = safeSteps.filter(({ purpose }) => purpose === 'basic');
-  const eliminations = safeSteps.filter(({ purpose }) => purpose === 'separating');
-  const confirmation = safeSteps.find(({ purpose }) => purpose === 'confirmation');
-  const precautions = safeSteps.filter(
-    ({ purpose, step }) =>
-      purpose === 'precaution' &&
-      steps.some((other) => !other.hazard && other.step.precautions.includes(step.testId)),
+function praiseSteps({ steps, provingStep, chosenCause }: RunReview): string[] {
+  // The paragraph on the outcome covers the steps that proved the cause or refuted the answer.
+  const candidates = steps.filter(
+    (reviewed) =>
+      !reviewed.hazard && reviewed !== provingStep && !reviewed.step.rulesOut.includes(chosenCause),
+  );
+  const basics = candidates.filter(({ purpose }) => purpose === 'basic');
+  const eliminations = candidates.filter(({ purpose }) => purpose === 'separating');
+  const confirmation = candidates.find(({ purpose }) => purpose === 'confirmation');
+  const precautions = candidates.filter(({ step }) =>
+    steps.some((other) => other.step.precautions.includes(step.testId)),
   );
 
-  const sentences = eliminations.slice(0, MAX_NAMED_STEPS).map(describeElimination);
-  if (basics.length > 0) sentences.unshift(`You did the groundwork with ${nameSteps(basics)}.`);
-  if (precautions.length > 0)
+  const sentences = eliminations.slice(0, ELIMINATION_PHRASES.length).map(describeElimination);
+  if (basics.length > 0) sentences.unshift(`You covered the basics with ${nameSteps(basics)}.`);
+  if (precautions.length > 0 && steps.every(({ hazard }) => !hazard)) {
     sentences.push(`I’m glad you made the job safe with ${nameSteps(precautions)}.`);
-  if (confirmation)
+  }
+  if (confirmation) {
     sentences.push(`Confirming the fault at ${nameStep(confirmation)} was time well spent.`);
+  }
   return sentences;
 }
 

@@ -19,7 +19,6 @@ function buildJudgeRequest(review: RunReview): JudgeRequest {
     run: {
       chosenCause,
       rootCause: scenario.rootCause,
-      findings: steps.map(({ step }) => step.finding),
       ledger: buildRuleLedger(review),
     },
   };

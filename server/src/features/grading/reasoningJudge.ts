@@ -7,6 +7,7 @@ export interface ReasonTarget {
   /** Sound reasons to run the test. Empty if there is none. */
   references: readonly string[];
   misconceptions: readonly string[];
+  finding: string;
 }
 
 export interface WrittenReason extends ReasonTarget {
@@ -25,8 +26,6 @@ export interface WrittenReason extends ReasonTarget {
 export interface RunSummary {
   chosenCause: string;
   rootCause: string;
-  /** One per step taken, in order. */
-  findings: readonly string[];
   /** The ledger lines that do not depend on the written reasons. */
   ledger: readonly LedgerLine[];
 }

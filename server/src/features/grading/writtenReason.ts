@@ -1,15 +1,11 @@
 import type { AuthoredScenario, AuthoredStep } from '@droplight/core/authoring/scenarioSchema';
 import type { ReasonTarget, WrittenReason } from './reasoningJudge.ts';
 
-function toReasonTarget({
-  label,
-  ideas,
-  expertReason,
-  misconceptions,
-}: AuthoredStep): ReasonTarget {
+function toReasonTarget(step: AuthoredStep): ReasonTarget {
+  const { label, ideas, expertReason, misconceptions, finding } = step;
   // For a test without ideas, `expertReason` explains why not to run it.
   const references = ideas.length > 0 ? [...ideas, expertReason] : [];
-  return { question: label, references, misconceptions };
+  return { question: label, references, misconceptions, finding };
 }
 
 /** Pairs `answer` with all the text of the case that a judge may compare it with. */
