@@ -30,7 +30,7 @@ type AchievementDefinition = readonly [
 const DEFINITIONS = [
   ['first_test', 'attemptCount', 1, 'First Start', 'Finish any test.'],
   ['perfect_warmup', 'perfectWarmupCount', 1, 'Clean Sweep', 'Score 100% on a warm-up.'],
-  ['tests_25', 'attemptCount', 25, 'Shop Regular', 'Finish 25 tests.'],
+  ['tests_25', 'attemptCount', 25, 'Old Hand', 'Finish 25 tests.'],
   ['all_areas', 'attemptedAreaCount', AREA_CODES.length, 'Shop Tour', 'Take a test in every area.'],
   ['answers_100', 'correctAnswerCount', 100, 'Broken In', 'Get 100 test questions right.'],
   ['answers_1000', 'correctAnswerCount', 1000, 'High Mileage', 'Get 1,000 test questions right.'],

@@ -13,6 +13,7 @@ test('a new learner starts a warm-up from Home and can resume it there', async (
 }) => {
   await openApp();
   await getText(page, 'Take a warm-up to see your breakdown.').waitFor();
+  await getButton(page, 'Start a warm-up').waitFor();
   await auditScreen(page, 'home-new');
 
   await tapButton(page, 'Start a warm-up');

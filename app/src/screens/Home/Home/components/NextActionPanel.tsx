@@ -6,6 +6,7 @@ import {
   AppText,
   Button,
   Column,
+  GhostBlock,
   IconTile,
   Row,
   type IconName,
@@ -13,7 +14,7 @@ import {
 import { formatAttemptTitle } from '../../../../formatting/attempts';
 import { useAreas } from '../../../../hooks/useAreas';
 import { useStackNavigation } from '../../../../hooks/useStackNavigation';
-import type { ToneName } from '../../../../theme';
+import { MIN_TOUCH_TARGET, type ToneName } from '../../../../theme';
 import { useTestLauncher } from '../../../shared/tests/useTestLauncher';
 import { useNextAction } from '../hooks/useNextAction';
 
@@ -26,11 +27,12 @@ interface ActionContent {
   onPress: () => void;
 }
 
-function useActionContent(targetAreas: AreaCode[]): ActionContent {
+function useActionContent(targetAreas: AreaCode[]): ActionContent | null {
   const navigation = useStackNavigation();
   const { resumeAttempt, startPractice } = useTestLauncher();
   const areas = useAreas();
   const action = useNextAction(targetAreas);
+  if (!action) return null;
 
   switch (action.type) {
     case 'resume':
@@ -45,7 +47,7 @@ function useActionContent(targetAreas: AreaCode[]): ActionContent {
     case 'due_cards':
       return {
         icon: 'cards',
-        tone: 'A7',
+        tone: 'A4',
         title: `${formatCount(action.cardCount, 'card is', 'cards are')} due`,
         detail: 'A quick review now makes it stick.',
         buttonLabel: 'Review due cards',
@@ -82,8 +84,27 @@ function useActionContent(targetAreas: AreaCode[]): ActionContent {
   }
 }
 
+function LoadingPanel(): ReactElement {
+  return (
+    <Column aria-hidden gap={14}>
+      <Row gap={12}>
+        <GhostBlock width={52} height={52} />
+        <Column isFlexible gap={8}>
+          <GhostBlock width="55%" />
+          <GhostBlock width="90%" height={16} />
+          <GhostBlock width="70%" />
+        </Column>
+      </Row>
+      <GhostBlock height={MIN_TOUCH_TARGET} />
+    </Column>
+  );
+}
+
 export function NextActionPanel({ targetAreas }: { targetAreas: AreaCode[] }): ReactElement {
-  const { icon, tone, title, detail, buttonLabel, onPress } = useActionContent(targetAreas);
+  const content = useActionContent(targetAreas);
+  if (!content) return <LoadingPanel />;
+
+  const { icon, tone, title, detail, buttonLabel, onPress } = content;
   return (
     <Column gap={14}>
       <Row gap={12}>

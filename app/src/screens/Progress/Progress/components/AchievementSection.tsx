@@ -77,6 +77,6 @@ export function AchievementSection({
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -10, marginBottom: -6 },
-  tile: { alignItems: 'center', gap: 5, paddingVertical: 8 },
+  tile: { alignItems: 'center', gap: 5, paddingVertical: 8, paddingHorizontal: 2 },
   progress: { width: 44 },
 });

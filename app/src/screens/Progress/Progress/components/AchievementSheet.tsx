@@ -5,7 +5,7 @@ import { AppText, Button, Column, Tag } from '../../../../components/atoms';
 import { LabeledBar } from '../../../../components/molecules';
 import { BottomSheet } from '../../../../components/organisms';
 import { formatCalendarDate } from '../../../../formatting/dates';
-import { getDeviceDate } from '../getDeviceDate';
+import { getDeviceDate } from '../../../../formatting/getDeviceDate';
 import { AchievementBadge } from './AchievementBadge';
 
 export function AchievementSheet({

@@ -7,7 +7,7 @@ import Svg, { Circle, G, Line, Polygon, Polyline, Text } from 'react-native-svg'
 import { AppText, Row } from '../../../../components/atoms';
 import { formatCalendarDate } from '../../../../formatting/dates';
 import { FONT_FAMILIES, useAppTheme } from '../../../../theme';
-import { getDeviceDate } from '../getDeviceDate';
+import { getDeviceDate } from '../../../../formatting/getDeviceDate';
 
 const HEIGHT = 170;
 const AXIS_LABEL_WIDTH = 38;
