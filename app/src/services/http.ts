@@ -96,6 +96,8 @@ export function createHttp(
     },
 
     async startSession(tokens) {
+      // Setting a password has just revoked the current tokens, so other requests need these now.
+      credentials &&= { ...credentials, ...tokens };
       const session = await sendOnce<SessionInfo>({ url: '/auth/session' }, tokens.sessionToken);
       credentials = { ...tokens, ...session };
       await tokenVault.save(credentials);
