@@ -5,7 +5,7 @@ import { Dialog, useNotice } from '../../../components/organisms';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { deleteAccount } from '../../../store/api/settingsApi';
 import { useAppDispatch } from '../../../store/hooks';
-import { ManageButton } from '../../Billing/Paywall/components/ManageButton';
+import { ManageButton } from '../../shared/ManageButton';
 import { FactRow } from '../shared/FactRow';
 import { SettingsLayout } from '../shared/SettingsLayout';
 

@@ -8,7 +8,7 @@ import { selectIsOnline } from '../../../../store/connectionSlice';
 import { useAppSelector } from '../../../../store/hooks';
 import { useCheckout } from '../hooks/useCheckout';
 import { CheckoutFooter } from './CheckoutFooter';
-import { ManageButton } from './ManageButton';
+import { ManageButton } from '../../../shared/ManageButton';
 import { PaywallLayout } from './PaywallLayout';
 import { PitchCard } from './PitchCard';
 import { PlanComparison } from './PlanComparison';

@@ -6,7 +6,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { getDeviceTimeZone } from '../../../../services/timeZone';
 import { useGetBillingStatusQuery } from '../../../../store/api/billingApi';
 import { describeRenewal, PLAN_WORDING, STORE_LABELS } from '../wording';
-import { ManageButton } from './ManageButton';
+import { ManageButton } from '../../../shared/ManageButton';
 import { PaywallLayout } from './PaywallLayout';
 import { PitchCard } from './PitchCard';
 import { PlanComparison } from './PlanComparison';

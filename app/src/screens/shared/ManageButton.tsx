@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../../components/atoms';
-import { InlineError } from '../../../../components/molecules';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useServices } from '../../../../hooks/useServices';
+import { Button } from '../../components/atoms';
+import { InlineError } from '../../components/molecules';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
 
 export function ManageButton(): ReactElement {
   const { billing } = useServices();
