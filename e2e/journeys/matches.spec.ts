@@ -1,4 +1,5 @@
 import { SEARCH_TIMEOUT_MS, SEARCH_WIDENING_MS } from '@droplight/core/rules/matchmaking';
+import { SOCKET_CLOSE_CODES } from '@droplight/core/rules/matchProtocol';
 import { HOUR_MS } from '@droplight/core/rules/time';
 import { loadActiveMatch } from '@droplight/server/features/matches/loadMatch';
 import { hostMatch, joinMatch } from '@droplight/server/features/matches/enterMatch';
@@ -147,6 +148,26 @@ test.describe('from an empty hub', () => {
     await page.context().setOffline(false);
 
     await expect(getGroup(page, 'You, 0 points, Answered')).toBeVisible();
+  });
+
+  test('a match that another device took can be taken back', async ({ page, stack, learner }) => {
+    await openRound(stack, await startFriendMatch(page, stack), 0);
+    const otherDevice = await connectPlayer({ ...learner }, stack.url);
+    await expect(getText(page, 'This match is open on another device.')).toBeVisible();
+    await auditScreen(page, 'live-replaced');
+
+    await tapButton(page, 'Play here');
+
+    expect(await otherDevice.client.waitForClose()).toBe(SOCKET_CLOSE_CODES.replaced);
+  });
+
+  test("the dev panel's sparring opponent joins a code", async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 900 });
+    await page.getByLabel('Code for the sparring opponent').fill(await createCode(page));
+
+    await tapButton(page, 'Join it');
+
+    await expect(getText(page, 'Sparring Partner')).toBeVisible();
   });
 
   test('a relaunched app returns to its match, where quitting is a loss', async ({

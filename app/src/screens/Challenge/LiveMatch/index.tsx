@@ -8,7 +8,7 @@ import { ScreenLayout } from '../../../components/templates';
 import { MODE_LABELS } from '../../../formatting/matches';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { matchDismissed, selectMatch, selectSocketStatus } from '../../../store/match/matchSlice';
-import { GUTTER } from '../../../theme';
+import { CONTENT_COLUMN, GUTTER } from '../../../theme';
 import { SocketStatusStrip } from '../components/SocketStatusStrip';
 import { MatchIntro } from './components/MatchIntro';
 import { QuitDialog } from './components/QuitDialog';
@@ -51,10 +51,13 @@ export function LiveMatchScreen(): ReactElement | null {
       ) : (
         <MatchIntro match={match} />
       )}
-      <SocketStatusStrip hint="You forfeit after 30 seconds away." />
+      <SocketStatusStrip hint="You forfeit after 30 seconds away." style={styles.socketStatus} />
       {isQuitOpen && <QuitDialog match={match} onClose={() => setIsQuitOpen(false)} />}
     </ScreenLayout>
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: GUTTER, paddingBottom: 10 } });
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: GUTTER, paddingBottom: 10 },
+  socketStatus: { ...CONTENT_COLUMN, paddingVertical: 10, paddingHorizontal: GUTTER },
+});

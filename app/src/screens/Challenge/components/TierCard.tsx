@@ -24,7 +24,9 @@ function NextTierProgress({ elo }: { elo: number }): ReactElement {
   const remainingElo = TIER_MIN_ELO[nextTier] - elo;
   return (
     <>
-      <ProgressBar percent={Math.max(0, 100 - (100 * remainingElo) / TIER_SPAN_ELO)} />
+      <Card padding={2}>
+        <ProgressBar percent={Math.max(0, 100 - (100 * remainingElo) / TIER_SPAN_ELO)} />
+      </Card>
       <AppText variant="captionStrong" color="body">
         {`${formatCount(remainingElo, 'point')} to ${TIER_LABELS[nextTier]}`}
       </AppText>

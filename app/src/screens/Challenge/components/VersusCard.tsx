@@ -27,14 +27,14 @@ export function VersusCard({
     return (
       <Column isFlexible align="center" gap={6}>
         <Avatar name={formatPlayerName(player)} size={64} />
-        <AppText variant="captionStrong" color="white" align="center" numberOfLines={3}>
-          {name}
-        </AppText>
         {describePlayer && (
           <AppText variant="caption" color="onDarkMuted" align="center">
             {describePlayer(player)}
           </AppText>
         )}
+        <AppText variant="captionStrong" color="white" align="center" numberOfLines={3}>
+          {name}
+        </AppText>
       </Column>
     );
   }

@@ -1,17 +1,10 @@
 import type { Match } from '@droplight/core/contract/matches';
 import { getLocalDate } from '@droplight/core/rules/time';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Card,
-  Column,
-  Divider,
-  IconTile,
-  Tag,
-  Touchable,
-} from '../../../../components/atoms';
+import { AppText, Card, Column, IconTile, Tag, Touchable } from '../../../../components/atoms';
 import { EmptyState } from '../../../../components/molecules';
+import { DividedCard } from '../../../../components/molecules/DividedCard';
 import { formatCalendarDate } from '../../../../formatting/dates';
 import { formatEloDelta, formatPlayerName } from '../../../../formatting/matches';
 import { useStackNavigation } from '../../../../hooks/useStackNavigation';
@@ -51,22 +44,23 @@ function RecentMatchRow({ match }: { match: Match }): ReactElement {
 }
 
 export function RecentMatches({ matches }: { matches: Match[] }): ReactElement {
-  return (
-    <Card padding={0} gap={0}>
-      {matches.length === 0 && (
+  if (matches.length === 0) {
+    return (
+      <Card padding={0}>
         <EmptyState
           icon="trophy"
           title="Find your first opponent."
           message="One ranked match puts you on the leaderboard."
         />
-      )}
-      {matches.map((match, index) => (
-        <Fragment key={match.id}>
-          {index > 0 && <Divider />}
-          <RecentMatchRow match={match} />
-        </Fragment>
+      </Card>
+    );
+  }
+  return (
+    <DividedCard>
+      {matches.map((match) => (
+        <RecentMatchRow key={match.id} match={match} />
       ))}
-    </Card>
+    </DividedCard>
   );
 }
 

@@ -1,10 +1,14 @@
 import type { MatchRound } from '@droplight/core/contract/matches';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../../components/atoms';
 import { AnswerChoices, QuestionStem } from '../../../../components/organisms';
 import { ScreenScroll } from '../../../../components/templates';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { answerChosen, selectPendingAnswer } from '../../../../store/match/matchSlice';
+
+/** Shorter screens omit the stem's card, because scrolling to an answer costs round time. */
+const MIN_HEIGHT_FOR_CARD = 700;
 
 export function RoundQuestion({
   matchId,
@@ -16,6 +20,8 @@ export function RoundQuestion({
   const dispatch = useAppDispatch();
   const pendingAnswer = useAppSelector(selectPendingAnswer);
   const chosenIndex = round.chosenIndex ?? pendingAnswer?.chosenIndex ?? null;
+  const hasRoomForCard = useWindowDimensions().height >= MIN_HEIGHT_FOR_CARD;
+  const stem = <QuestionStem question={round.question} />;
 
   function handleChoose(index: number): void {
     dispatch(answerChosen({ matchId, roundIndex: round.index, chosenIndex: index }));
@@ -23,9 +29,7 @@ export function RoundQuestion({
 
   return (
     <ScreenScroll>
-      <Card>
-        <QuestionStem question={round.question} />
-      </Card>
+      {hasRoomForCard ? <Card>{stem}</Card> : stem}
       <AnswerChoices
         options={round.question.options}
         chosenIndex={chosenIndex}

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Column, Row } from '../../../../components/atoms';
 import { formatPlayerName } from '../../../../formatting/matches';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectPendingAnswer } from '../../../../store/match/matchSlice';
 import { createThemedStyles, type InkName } from '../../../../theme';
 
 function getSegmentState(
@@ -15,7 +17,12 @@ function getSegmentState(
   return roundIndex === results.length && hasAnswered ? 'answered' : 'unplayed';
 }
 
-function getPlayerStatus({ phase }: Match, player: MatchPlayer): { text: string; color: InkName } {
+function getPlayerStatus(
+  { phase }: Match,
+  player: MatchPlayer,
+  isSending: boolean,
+): { text: string; color: InkName } {
+  if (isSending) return { text: 'Sending', color: 'muted' };
   if (!player.isConnected) return { text: 'Disconnected', color: 'warning' };
   if (phase === 'reveal')
     return player.results.at(-1)
@@ -30,7 +37,8 @@ function PlayerScore({ match, seat }: { match: Match; seat: Seat }): ReactElemen
   const styles = useStyles();
   const player = match.players[seat];
   const name = seat === match.seat ? 'You' : formatPlayerName(player);
-  const status = getPlayerStatus(match, player);
+  const hasPendingAnswer = useAppSelector(selectPendingAnswer) !== null;
+  const status = getPlayerStatus(match, player, seat === match.seat && hasPendingAnswer);
   return (
     <Column
       accessible

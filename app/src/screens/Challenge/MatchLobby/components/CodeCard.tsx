@@ -26,7 +26,7 @@ export function CodeCard({ code }: { code: string }): ReactElement {
         <CodeCells value={code} length={code.length} />
       </View>
       <Row gap={8}>
-        <Button label="Copy" icon="copy" variant="strong" isFlexible onPress={copyCode} />
+        <Button label="Copy" icon="copy" variant="neutral" isFlexible onPress={copyCode} />
         <Button label="Share" icon="share" isFlexible onPress={shareCode} />
       </Row>
     </Card>
