@@ -4,7 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
-import { queryClient } from './api/queryClient';
+import { adminQueryClient } from './api/adminQueryClient';
 import { router } from './router';
 import { followSystemTheme } from './styles/theme';
 
@@ -14,7 +14,7 @@ if (!rootElement) throw new Error('index.html has no element with id "root"');
 followSystemTheme();
 createRoot(rootElement).render(
   <StrictMode>
-    <QueryClientProvider client={queryClient}>
+    <QueryClientProvider client={adminQueryClient}>
       <RouterProvider router={router} />
     </QueryClientProvider>
   </StrictMode>,

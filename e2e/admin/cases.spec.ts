@@ -68,3 +68,15 @@ test('a test that is added to a case is checked, previewed and saved', async ({
     expect.objectContaining({ role: 'waste', misconceptions: ['Low.', 'Dry.'] }),
   ]);
 });
+
+test('an unfinished new case is kept for later', async ({ page, openAdmin }) => {
+  await openAdmin('/cases/new');
+  await fillFields(page, { Title: 'Stalls at red lights' });
+  await page.getByRole('link', { name: 'Back to Cases' }).click();
+  await tapButton(page, 'Keep for later');
+
+  await page.getByRole('link', { name: 'New case' }).click();
+
+  await expect(getField(page, 'Title')).toHaveValue('Stalls at red lights');
+  await auditAdminScreen(page, 'new-case');
+});

@@ -140,6 +140,43 @@ test('a table figure gains a column and loses a row', async ({ page, openAdmin }
   await expect(getRegion(page, 'Preview').getByRole('figure')).toHaveText('SpecKept');
 });
 
+const FIGURE_TEXTS = {
+  Gauges: { Label: 'Vacuum', Reading: '-12.5', Minimum: '-30' },
+  Waveform: {
+    'Horizontal axis': 'ms',
+    'Vertical axis': 'V',
+    Label: 'Signal',
+    Points: '0, 0\n1, 5',
+  },
+};
+
+test('each kind of figure keeps its entries while another is tried', async ({
+  page,
+  openAdmin,
+}) => {
+  const previewedFigure = getRegion(page, 'Preview').getByRole('figure');
+  await openAdmin('/questions/new');
+  for (const [kind, texts] of Object.entries(FIGURE_TEXTS)) {
+    await getField(page, 'Figure').selectOption(kind);
+    await fillFields(page, { Description: `A ${kind} figure.`, ...texts });
+    await expect(previewedFigure).toHaveAccessibleName(`A ${kind} figure.`);
+  }
+
+  await getField(page, 'Figure').selectOption('Gauges');
+
+  await expect(previewedFigure).toContainText('Vacuum');
+});
+
+test('typing in the middle of a field keeps the caret there', async ({ page, openAdmin }) => {
+  await openAdmin('/questions/new');
+  await fillFields(page, { Question: 'Why?' });
+  await page.keyboard.press('ArrowLeft');
+
+  await page.keyboard.type(' not');
+
+  await expect(getField(page, 'Question')).toHaveValue('Why not?');
+});
+
 test('leaving asks first, and discarded text does not come back', async ({ page, openAdmin }) => {
   await openAdmin('/questions/new');
   await fillFields(page, { Question: 'Half a thought' });

@@ -4,7 +4,7 @@ import type { AreaPlanList } from '@droplight/core/contract/admin/planning';
 import type { QueuedReport } from '@droplight/core/contract/admin/reports';
 import type { EditorSession } from '@droplight/core/contract/admin/session';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { SESSION_QUERY_KEY } from './queryClient';
+import { SESSION_QUERY_KEY } from './adminQueryClient';
 import { addQuery, requestApi } from './requestApi';
 import { hasFailureCode } from './requestFailure';
 

@@ -1,6 +1,6 @@
 import { CSRF_HEADER, type EditorSession } from '@droplight/core/contract/admin/session';
 import { MINUTE_MS } from '@droplight/core/rules/time';
-import { queryClient, SESSION_QUERY_KEY } from './queryClient';
+import { adminQueryClient, SESSION_QUERY_KEY } from './adminQueryClient';
 import { RequestFailure } from './requestFailure';
 
 export const API_ROOT = '/admin/api';
@@ -20,7 +20,7 @@ export function addQuery(path: string, query: Record<string, string | number | u
 
 function createHeaders(body: object | undefined): Headers {
   const headers = new Headers();
-  const session = queryClient.getQueryData<EditorSession | null>(SESSION_QUERY_KEY);
+  const session = adminQueryClient.getQueryData<EditorSession | null>(SESSION_QUERY_KEY);
   if (session) headers.set(CSRF_HEADER, session.csrfToken);
   if (body)
     headers.set(

@@ -58,7 +58,7 @@ export function ActivityPage(): ReactElement {
       <QueryState query={activity}>
         {({ rows, totalCount }) => (
           <div className="card flush">
-            <DataTable columns={{ Action: 160, What: 'auto', Who: 220, When: 180 }}>
+            <DataTable columns={{ Action: 160, What: 'auto', Who: 260, When: 180 }}>
               {rows.map((entry) => (
                 <ActivityRow key={entry.id} entry={entry} />
               ))}

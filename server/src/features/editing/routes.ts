@@ -14,7 +14,7 @@ import { gradeResultSchema } from '@droplight/core/contract/grading';
 import type { ServerContext } from '../../context.ts';
 import type { App } from '../../http/feature.ts';
 import { listDrawings } from './drawingQueries.ts';
-import { getItem } from './getItem.ts';
+import { getItemDetail } from './getItemDetail.ts';
 import { gradeTestPlay } from './gradeTestPlay.ts';
 import { listItems } from './listItems.ts';
 import { saveItem } from './saveItem.ts';
@@ -33,7 +33,7 @@ export function registerEditingRoutes(app: App, context: ServerContext): void {
   app.get(
     '/items/:kind/:key',
     { schema: { params: itemReferenceSchema, response: { 200: itemDetailSchema } } },
-    ({ params }) => getItem(db, params),
+    ({ params }) => getItemDetail(db, params),
   );
 
   app.put(

@@ -12,7 +12,7 @@ import { lockContent } from '../content/queries.ts';
 import { logEditorAction } from '../editors/activityQueries.ts';
 import { deleteIneligibleDays } from '../planning/calendarQueries.ts';
 import { toDraft } from './draftConversion.ts';
-import { getItem, loadHistory } from './getItem.ts';
+import { getItemDetail, loadHistory } from './getItemDetail.ts';
 import { assertDraftIsValid, assertTestsStayFull } from './guards.ts';
 import { findStoredItem } from './queries.ts';
 import { writeDrafts } from './writeDrafts.ts';
@@ -34,7 +34,7 @@ export async function saveItem(
     await lockContent(tx);
     const item = await findStoredItem(tx, reference);
     const changes = item ? compareDrafts(toDraft(item), draft) : [];
-    if (item && changes.length === 0) return getItem(tx, reference);
+    if (item && changes.length === 0) return getItemDetail(tx, reference);
 
     const currentVersion = item ? (await loadHistory(tx, item)).length : 0;
     if (baseVersion !== currentVersion) {
@@ -52,6 +52,6 @@ export async function saveItem(
       detail: formatChangedFields(changes),
       createdAt: clock.now(),
     });
-    return getItem(tx, reference);
+    return getItemDetail(tx, reference);
   });
 }

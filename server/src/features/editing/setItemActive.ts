@@ -5,7 +5,7 @@ import { runInTransaction } from '../../database/client.ts';
 import { bumpContentVersions, lockContent } from '../content/queries.ts';
 import { logEditorAction } from '../editors/activityQueries.ts';
 import { deleteIneligibleDays } from '../planning/calendarQueries.ts';
-import { loadStoredItem } from './getItem.ts';
+import { loadStoredItem } from './getItemDetail.ts';
 import { assertTestsStayFull } from './guards.ts';
 import { updateItemActive } from './queries.ts';
 

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context.ts';
 import { runInTransaction, type Database } from '../../database/client.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { lockContent } from '../content/queries.ts';
-import { loadStoredItem } from '../editing/getItem.ts';
+import { loadStoredItem } from '../editing/getItemDetail.ts';
 import { logEditorAction } from '../editors/activityQueries.ts';
 import { deleteScheduledDay, upsertScheduledDay } from './calendarQueries.ts';
 

@@ -3,7 +3,7 @@ import { hasFailureCode } from './requestFailure';
 
 export const SESSION_QUERY_KEY = ['/session'];
 
-export const queryClient: QueryClient = new QueryClient({
+export const adminQueryClient: QueryClient = new QueryClient({
   defaultOptions: {
     // The default network mode pauses requests while offline, which would show no error.
     queries: { networkMode: 'always', retry: false },
@@ -12,14 +12,14 @@ export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error) {
       if (hasFailureCode(error, 'unauthorized')) {
-        void queryClient.invalidateQueries({ queryKey: SESSION_QUERY_KEY });
+        void adminQueryClient.invalidateQueries({ queryKey: SESSION_QUERY_KEY });
       }
     },
   }),
   mutationCache: new MutationCache({
     // A refusal also means that cached data is out of date: a stale version, or an ended session.
     async onSettled(_data, error) {
-      if (!hasFailureCode(error, 'network_error')) await queryClient.invalidateQueries();
+      if (!hasFailureCode(error, 'network_error')) await adminQueryClient.invalidateQueries();
     },
   }),
 });

@@ -34,7 +34,7 @@ export async function loadHistory(db: Database, item: StoredItem): Promise<ItemV
     });
 }
 
-export async function getItem(db: Database, reference: ItemReference): Promise<ItemDetail> {
+export async function getItemDetail(db: Database, reference: ItemReference): Promise<ItemDetail> {
   const item = await loadStoredItem(db, reference);
   const history = await loadHistory(db, item);
   const [stats = null] = (await loadAnswerStats(db, [item.quizId ?? item.id])).values();
