@@ -17,6 +17,7 @@ await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: [
     'src/main.ts',
+    'src/adapters/judges/builtIn/judgeWorker.ts',
     'src/commands/addEditor.ts',
     'src/commands/importContent.ts',
     'src/commands/migrate.ts',

@@ -1,5 +1,4 @@
 import { groupBy, indexBy } from '@droplight/core/rules/collections';
-import { alignAnswer } from '@droplight/server/adapters/judges/builtIn/alignment';
 import { extractFeatures } from '@droplight/server/adapters/judges/builtIn/extractFeatures';
 import {
   createLexicon,
@@ -53,7 +52,7 @@ export function prepareTraining(): { lexicon: StoredLexicon; examples: Example[]
     listPassages(content, new Set(linesByScenario.keys())),
     lines.map(({ answer }) => answer),
   );
-  const { parseReason } = createReasonParser(createLexicon(lexicon));
+  const parseReason = createReasonParser(createLexicon(lexicon));
   const random = createRandom(1);
 
   const examples = [...linesByScenario].flatMap(([scenarioId, scenarioLines]) => {
@@ -72,13 +71,12 @@ export function prepareTraining(): { lexicon: StoredLexicon; examples: Example[]
       .map((example) => removeCaseText(example, random));
     const synthetic = [...derived, ...standalone].map((example) => ({ ...example, kind: null }));
 
-    return [...labelled, ...synthetic].map(({ reason, reasonClass, kind }) => {
-      const parsed = parseReason(reason);
-      const otherTests = parsed.otherTests.map((sentences) =>
-        alignAnswer(parsed.answer, sentences),
-      );
-      return { scenarioId, kind, reasonClass, features: extractFeatures(parsed, otherTests) };
-    });
+    return [...labelled, ...synthetic].map(({ reason, reasonClass, kind }) => ({
+      scenarioId,
+      kind,
+      reasonClass,
+      features: extractFeatures(parseReason(reason)),
+    }));
   });
   return { lexicon, examples };
 }

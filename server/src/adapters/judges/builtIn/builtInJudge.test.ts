@@ -60,17 +60,23 @@ test('a test without references is never credited', async () => {
   expect(await judgeReason({ references: [] })).toMatchObject({ isSound: false });
 });
 
-test('judging yields to the event loop, where an abort stops it', async () => {
+test('an abort rejects a pending request', async () => {
   const controller = new AbortController();
-  setImmediate(() => controller.abort());
-  await expect(judgeReason({}, { signal: controller.signal })).rejects.toThrow('aborted');
+  const verdict = judgeReason({}, { signal: controller.signal });
+  controller.abort();
+  await expect(verdict).rejects.toThrow('aborted');
+});
+
+test('concurrent requests each get their own verdict', async () => {
+  const verdicts = await Promise.all([judgeReason({}), judgeReason({ answer: 'Just a hunch.' })]);
+  expect(verdicts).toMatchObject([{ isSound: true }, { isSound: false }]);
 });
 
 test('a failed load of the weights is retried on the next call', async () => {
   const directory = await mkdtemp(join(tmpdir(), 'droplight-weights-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const judge = createBuiltInJudge(directory);
-  await expect(judgeReason({}, { judge })).rejects.toThrow("Cannot load the judge's weights");
+  await expect(judgeReason({}, { judge })).rejects.toThrow('The built-in judge failed: ENOENT');
 
   await cp(WEIGHTS_DIRECTORY, directory, { recursive: true });
   expect(await judgeReason({}, { judge })).toMatchObject({ isSound: true });

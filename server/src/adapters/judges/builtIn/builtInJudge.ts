@@ -1,92 +1,73 @@
-import { setImmediate } from 'node:timers/promises';
+import { MessageChannel, Worker } from 'node:worker_threads';
 import type {
   JudgedReason,
   ReasoningJudge,
   WrittenReason,
 } from '../../../features/grading/reasoningJudge.ts';
-import { alignAnswer, type Alignment } from './alignment.ts';
-import { createClassifier, CREDIT_THRESHOLD } from './classifier.ts';
-import { extractFeatures, type ReasonFeatures } from './extractFeatures.ts';
-import { createLexicon } from './lexicon.ts';
-import { createReasonParser, type ParsedReason, type ReasonParser } from './parseReason.ts';
-import { readLexicon, readModel } from './weightFiles.ts';
+import type { WorkerRequest } from './judgeWorker.ts';
 
 /** Stored with every grade. Increment the number when the weights change. */
 const MODEL_NAME = 'droplight-reasons-1';
 
-/** An answer that resembles no misconception at least this much is shown none. */
-const MIN_MISCONCEPTION_F1 = 0.25;
+const WORKER_URL = new URL('./judgeWorker.js', import.meta.url);
 
-interface LoadedModel extends ReasonParser {
-  classifyReason: (features: ReasonFeatures) => number;
-}
-
-async function loadModel(weightsDirectory: string): Promise<LoadedModel> {
-  const storedLexicon = await readLexicon(weightsDirectory);
-  await setImmediate();
-  const parser = createReasonParser(createLexicon(storedLexicon));
-  return { ...parser, classifyReason: createClassifier(await readModel(weightsDirectory)) };
-}
-
-/** Runs `task` in its own event loop turn, so that requests are served between tasks. */
-async function runInNextTurn<Result>(task: () => Result, signal: AbortSignal): Promise<Result> {
-  await setImmediate();
-  signal.throwIfAborted();
-  return task();
-}
-
-function findNearestMisconception(
-  reason: WrittenReason,
-  { answer, misconceptions }: ParsedReason,
-): string | null {
-  const [nearest] = alignAnswer(answer, misconceptions).matches;
-  if (!nearest || nearest.f1 < MIN_MISCONCEPTION_F1) return null;
-  return reason.misconceptions[misconceptions.indexOf(nearest.sentence)] ?? null;
-}
-
-async function judgeReason(
-  model: LoadedModel,
-  reason: WrittenReason,
+function requestVerdicts(
+  worker: Worker,
+  reasons: readonly WrittenReason[],
   signal: AbortSignal,
-): Promise<JudgedReason> {
-  if (reason.answer.trim() === '') return { isSound: false, commonMistake: null };
+): Promise<JudgedReason[]> {
+  return new Promise((resolve, reject) => {
+    const { port1: resultPort, port2: replyPort } = new MessageChannel();
 
-  // Fills the parser's cache one test at a time, which keeps the turn of `parseReason` short.
-  for (const target of [reason, ...reason.otherTests])
-    await runInNextTurn(() => model.parseTarget(target), signal);
-  const parsed = await runInNextTurn(() => model.parseReason(reason), signal);
-
-  if (parsed.answer.terms.length > 0 && parsed.references.length > 0) {
-    const otherTests: Alignment[] = [];
-    for (const sentences of parsed.otherTests) {
-      otherTests.push(await runInNextTurn(() => alignAnswer(parsed.answer, sentences), signal));
+    function releaseRequest(): void {
+      resultPort.close();
+      worker.off('error', handleError);
+      signal.removeEventListener('abort', handleAbort);
     }
-    const features = await runInNextTurn(() => extractFeatures(parsed, otherTests), signal);
-    const probability = await runInNextTurn(() => model.classifyReason(features), signal);
-    if (probability >= CREDIT_THRESHOLD) return { isSound: true, commonMistake: null };
-  }
-  return { isSound: false, commonMistake: findNearestMisconception(reason, parsed) };
+    function handleError(error: Error): void {
+      releaseRequest();
+      reject(new Error(`The built-in judge failed: ${error.message}`, { cause: error }));
+    }
+    function handleAbort(): void {
+      releaseRequest();
+      reject(signal.reason);
+    }
+
+    worker.once('error', handleError);
+    signal.addEventListener('abort', handleAbort);
+    resultPort.once('message', (verdicts: JudgedReason[]) => {
+      releaseRequest();
+      resolve(verdicts);
+    });
+    worker.postMessage({ reasons, replyPort } satisfies WorkerRequest, [replyPort]);
+  });
 }
 
-/** Loads the weights on first use. If loading fails, that call rejects and the next one retries. */
+/**
+ * Runs the model in a worker thread that starts on first use. If the worker fails, as when the
+ * weights cannot be read, pending calls reject and the next call starts a new one.
+ */
 export function createBuiltInJudge(weightsDirectory: string): ReasoningJudge {
-  let modelPromise: Promise<LoadedModel> | null = null;
+  let activeWorker: Worker | null = null;
+
+  function startWorker(): Worker {
+    const worker = new Worker(WORKER_URL, { workerData: weightsDirectory, execArgv: [] });
+    worker.on('error', () => {
+      activeWorker = null;
+    });
+    // Each pending request adds an error listener.
+    worker.setMaxListeners(0);
+    // Only a pending request's port keeps the process alive.
+    worker.unref();
+    return worker;
+  }
 
   return {
     identity: { kind: 'built_in', model: MODEL_NAME },
-    async judgeReasons(request, signal) {
-      modelPromise ??= loadModel(weightsDirectory).catch((error: unknown) => {
-        modelPromise = null;
-        throw new Error(`Cannot load the judge's weights from ${weightsDirectory}.`, {
-          cause: error,
-        });
-      });
-      const model = await modelPromise;
+    async judgeReasons({ reasons }, signal) {
       signal.throwIfAborted();
-
-      const reasons: JudgedReason[] = [];
-      for (const reason of request.reasons) reasons.push(await judgeReason(model, reason, signal));
-      return { reasons, feedback: null };
+      activeWorker ??= startWorker();
+      return { reasons: await requestVerdicts(activeWorker, reasons, signal), feedback: null };
     },
   };
 }

@@ -89,12 +89,9 @@ function measureRivalry(groups: Alignments, otherTests: readonly Alignment[]): n
   });
 }
 
-/** `otherTests` holds the alignment of the answer with each entry of `reason.otherTests`. */
-export function extractFeatures(
-  reason: ParsedReason,
-  otherTests: readonly Alignment[],
-): ReasonFeatures {
+export function extractFeatures(reason: ParsedReason): ReasonFeatures {
   const { answer } = reason;
+  const otherTests = reason.otherTests.map((sentences) => alignAnswer(answer, sentences));
   const groups: Alignments = {
     references: alignAnswer(answer, reason.references),
     misconceptions: alignAnswer(answer, reason.misconceptions),

@@ -22,10 +22,7 @@ export interface ParsedReason {
   otherTests: Sentence[][];
 }
 
-export interface ReasonParser {
-  parseTarget: (target: ReasonTarget) => Sentence[];
-  parseReason: (reason: WrittenReason) => ParsedReason;
-}
+export type ReasonParser = (reason: WrittenReason) => ParsedReason;
 
 /** Creates a parser that caches the sentences of cases. Answers are never cached. */
 export function createReasonParser(lexicon: Lexicon): ReasonParser {
@@ -70,5 +67,5 @@ export function createReasonParser(lexicon: Lexicon): ReasonParser {
     };
   }
 
-  return { parseTarget, parseReason };
+  return parseReason;
 }
