@@ -1,7 +1,7 @@
 import { listErrors } from '@droplight/core/authoring/checkDraft';
 import { useId, useState, type AriaAttributes, type ReactElement } from 'react';
 import { ProblemList, useFieldProblems } from './FieldProblems';
-import { useField } from './useField';
+import { hasContent, useField } from './useField';
 
 export interface FieldProps {
   /** The dotted path of the form value. */
@@ -26,7 +26,7 @@ export function LabeledControl({
   const id = useId();
   const [value] = useField(name);
   const [isEdited, setIsEdited] = useState(false);
-  const problems = useFieldProblems(name, isEdited || Boolean(value));
+  const problems = useFieldProblems(name, isEdited || hasContent(value));
   return (
     <div className="field" onChange={() => setIsEdited(true)}>
       <div className={isLabelHidden ? 'visually-hidden' : 'field-label'}>

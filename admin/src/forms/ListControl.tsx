@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton, GlyphButton } from '../components/buttons';
 import { GroupProblems } from './FieldProblems';
-import { useField } from './useField';
+import { hasContent, useField } from './useField';
 
 interface ListControlProps {
   name: string;
@@ -16,7 +16,7 @@ export function ListControl({ name, noun, emptyItem, children }: ListControlProp
   const [items = [], setItems] = useField<unknown[] | undefined>(name);
   return (
     <div className="stack compact">
-      {items.map((_item, index) => (
+      {items.map((item, index) => (
         <div
           key={index}
           className="inset stack compact"
@@ -31,7 +31,7 @@ export function ListControl({ name, noun, emptyItem, children }: ListControlProp
               onClick={() => setItems(items.toSpliced(index, 1))}
             />
           </div>
-          <GroupProblems name={`${name}.${index}`} />
+          <GroupProblems name={`${name}.${index}`} isTouched={hasContent(item)} />
         </div>
       ))}
       <GroupProblems name={name} isTouched={items.length > 0} />

@@ -6,3 +6,7 @@ export function useField<Value>(name: string): [Value, (value: Value) => void] {
   const value: Value = useWatch({ name });
   return [value, (nextValue) => setValue(name, nextValue)];
 }
+
+export function hasContent(value: unknown): boolean {
+  return Array.isArray(value) ? value.length > 0 : Boolean(value);
+}
