@@ -2,7 +2,7 @@ import type { GradedRun } from '@droplight/core/contract/scenarios';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Icon, Row, Tag } from '../../../../components/atoms';
-import { DividedCard } from '../../components/DividedCard';
+import { DividedCard } from '../../../../components/molecules/DividedCard';
 import { EvidenceDetails } from './EvidenceDetails';
 
 export function EliminationList({ run }: { run: GradedRun }): ReactElement {

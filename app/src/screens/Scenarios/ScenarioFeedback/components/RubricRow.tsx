@@ -10,7 +10,6 @@ import {
   Icon,
   IconTile,
   ProgressBar,
-  Row,
   Touchable,
 } from '../../../../components/atoms';
 import { InsetPanel } from '../../../../components/molecules';
@@ -35,18 +34,20 @@ export function RubricRow({ run, info }: { run: GradedRun; info: RubricPartInfo 
       >
         <IconTile icon={icon} tone="neutral" />
         <Column isFlexible gap={6}>
-          <Row gap={6} align="baseline">
-            <Row isFlexible isWrapping align="baseline" style={styles.title}>
-              <AppText variant="strong">{label}</AppText>
-              <AppText variant="caption">{pointsText}</AppText>
-            </Row>
-            <AppText variant="strong" isTabular>{`${percent}%`}</AppText>
-          </Row>
+          <AppText variant="strong" maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
           <ProgressBar
             percent={percent}
             height={6}
             color={percent >= PASS_THRESHOLD_PCT ? 'accent' : 'danger'}
           />
+        </Column>
+        <Column align="flex-end" style={styles.score}>
+          <AppText variant="strong" isTabular maxFontSizeMultiplier={1.3}>{`${percent}%`}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+            {pointsText}
+          </AppText>
         </Column>
         <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={16} color="muted" />
       </Touchable>
@@ -65,5 +66,5 @@ export function RubricRow({ run, info }: { run: GradedRun; info: RubricPartInfo 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  title: { columnGap: 6 },
+  score: { minWidth: 54 },
 });

@@ -3,13 +3,13 @@ import { getLocalDate } from '@droplight/core/rules/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, IconTile, Tag, Touchable } from '../../../../components/atoms';
+import { DividedCard } from '../../../../components/molecules/DividedCard';
 import { formatCalendarDate } from '../../../../formatting/dates';
 import { formatRunStatus, getGradeTone } from '../../../../formatting/scenarios';
 import { getDeviceTimeZone } from '../../../../services/timeZone';
 import type { ToneName } from '../../../../theme';
 import { useGradePolling } from '../../../shared/scenarios/useGradePolling';
 import { useScenarioNavigation } from '../../../shared/scenarios/useScenarioNavigation';
-import { DividedCard } from '../../components/DividedCard';
 
 function getStatusTone({ status, grade }: RunSummary): ToneName {
   if (grade !== null) return getGradeTone(grade);

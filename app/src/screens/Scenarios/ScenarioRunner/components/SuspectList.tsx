@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Icon, Touchable } from '../../../../components/atoms';
+import { DividedCard } from '../../../../components/molecules/DividedCard';
 import { SectionHeading } from '../../../../components/molecules';
 import { useAppDispatch } from '../../../../store/hooks';
 import { suspectToggled } from '../../../../store/scenarios/scenarioDraftsSlice';
-import { DividedCard } from '../../components/DividedCard';
 
 interface SuspectListProps {
   runId: string;

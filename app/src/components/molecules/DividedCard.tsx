@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { Card, Divider } from '../../../components/atoms';
+import { Card, Divider } from '../atoms';
 
 /** One card with a divider between its keyed rows. */
 export function DividedCard({ children }: { children: ReactElement[] }): ReactElement {
