@@ -1,6 +1,5 @@
 import { createPool } from '@droplight/server/database/client';
-import { migrateDatabase } from '@droplight/server/database/migrate';
-import { loadContent } from '@droplight/server/features/content/loadContent';
+import { prepareDatabase } from '@droplight/server/database/prepareDatabase';
 import { createServer as createViteServer } from 'vite';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database/devDatabase.ts';
 import { DEV_ADMIN_DIRECTORY } from './paths.ts';
@@ -10,18 +9,13 @@ import { startDevServer } from './server/startDevServer.ts';
 import { buildAdmin } from './vite/buildAdmin.ts';
 import { createPreviewConfig, createPreviewProxy } from './vite/previewConfig.ts';
 
-async function prepareDatabase(databaseUrl: string): Promise<void> {
-  await createDatabaseIfMissing(databaseUrl);
-  const pool = createPool(databaseUrl);
-  await migrateDatabase(pool);
-  await loadContent(pool);
-  await pool.end();
-}
-
 async function startDevelopment(): Promise<void> {
   const databaseUrl = getDevDatabaseUrl();
   const previewPort = Number(process.env.PREVIEW_PORT || 5173);
-  await prepareDatabase(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl);
+  const setupPool = createPool(databaseUrl);
+  await prepareDatabase(setupPool);
+  await setupPool.end();
 
   const server = await startDevServer({
     databaseUrl,

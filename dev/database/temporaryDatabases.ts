@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createPool } from '@droplight/server/database/client';
-import { migrateDatabase } from '@droplight/server/database/migrate';
-import { loadContent } from '@droplight/server/features/content/loadContent';
+import { prepareDatabase } from '@droplight/server/database/prepareDatabase';
 import {
   getDevDatabaseUrl,
   quoteDatabaseName,
@@ -35,8 +34,7 @@ export async function createTemplateDatabase(): Promise<string> {
   const databaseUrl = await createTemporaryDatabase();
   const pool = createPool(databaseUrl);
   try {
-    await migrateDatabase(pool);
-    await loadContent(pool);
+    await prepareDatabase(pool);
     await pool.query('analyze content_items, content_revisions');
     return databaseUrl;
   } catch (error) {

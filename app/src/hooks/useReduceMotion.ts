@@ -1,14 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+// The setting is read asynchronously. Sharing it gives a new component the value on first render.
+let isEnabled = false;
+
+function subscribeToSetting(onChange: () => void): () => void {
+  function updateSetting(value: boolean): void {
+    isEnabled = value;
+    onChange();
+  }
+  void AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
+  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', updateSetting);
+  return () => subscription.remove();
+}
+
 export function useReduceMotion(): boolean {
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
-    return () => subscription.remove();
-  }, []);
-
-  return isEnabled;
+  return useSyncExternalStore(subscribeToSetting, () => isEnabled);
 }

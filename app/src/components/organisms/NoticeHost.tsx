@@ -43,10 +43,14 @@ function NoticeBanner({
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.message);
     const animation = Animated.sequence([
-      Animated.timing(opacity, { toValue: 1, duration: 350, useNativeDriver: HAS_NATIVE_DRIVER }),
+      Animated.timing(opacity, {
+        toValue: 1,
+        duration: isMotionReduced ? 0 : 350,
+        useNativeDriver: HAS_NATIVE_DRIVER,
+      }),
       Animated.timing(opacity, {
         toValue: 0,
-        duration: 300,
+        duration: isMotionReduced ? 0 : 300,
         delay: VISIBLE_DURATION_MS[notice.kind],
         useNativeDriver: HAS_NATIVE_DRIVER,
       }),
@@ -55,11 +59,11 @@ function NoticeBanner({
       if (finished) onChange(null);
     });
     return () => animation.stop();
-  }, [notice, onChange, opacity]);
+  }, [isMotionReduced, notice, onChange, opacity]);
 
   const translateY = opacity.interpolate({
     inputRange: [0, 1],
-    outputRange: [isMotionReduced ? 0 : -100, 0],
+    outputRange: [-100, 0],
   });
   return (
     <Animated.View
