@@ -20,8 +20,10 @@ export async function insertRankedPlayers(
 ): Promise<void> {
   await pool.query(
     `with profile as (
-       insert into profiles (display_name, created_at)
-       select 'Tech ' || 1000 + number, now() from generate_series(1, $1) as number returning id
+       -- Inserting in id order keeps index writes sequential.
+       insert into profiles (id, display_name, created_at)
+       select gen_random_uuid() as id, 'Tech ' || 1000 + number, now()
+       from generate_series(1, $1) as number order by id returning id
      )
      insert into ratings (profile_id, elo, matches, wins)
      select id, 300 + 600 * (random() + random() + random()), 20, 10 from profile`,
