@@ -9,7 +9,9 @@ export const FILE_TOO_LARGE_MESSAGE = `That file is over ${MAX_IMPORT_MEGABYTES}
 export const IMPORT_STATUSES = ['new', 'changed', 'unchanged', 'refused'] as const;
 
 export const importQuerySchema = z.object({
-  fileName: createTextSchema(1, 255).describe('Any name but *.xlsx is read as delimited text.'),
+  fileName: createTextSchema(1, 255).describe(
+    '*.xlsx is read as a workbook. The default is delimited text.',
+  ),
   dryRun: z.stringbool(),
 });
 
@@ -20,6 +22,7 @@ const importedRowSchema = z.object({
   status: z.enum(IMPORT_STATUSES),
   key: z.string().nullable(),
   title: z.string(),
+  answer: z.string().nullable().describe('Such as "B: 25%". Null for a refused row.'),
   errors: z.array(z.string()),
   warnings: z.array(z.string()),
   changes: z.array(z.object({ label: z.string(), before: z.string(), after: z.string() })),

@@ -42,6 +42,8 @@ function CheckedImport({
 }): ReactElement {
   const apply = useMutation({ mutationFn: () => sendImport(file, false) });
   const writeCount = result.counts.new + result.counts.changed;
+  const importLabel =
+    writeCount === 0 ? 'Nothing to import' : `Import ${formatCount(writeCount, 'row')}`;
   return (
     <>
       <ImportReview result={apply.data ?? result} />
@@ -60,16 +62,15 @@ function CheckedImport({
           <ActionButton disabled={apply.isPending} onClick={onRestart}>
             {apply.data ? 'Import another' : 'Go back'}
           </ActionButton>
-          {!apply.data && (
-            <ActionButton
-              variant="primary"
-              disabled={writeCount === 0}
-              isBusy={apply.isPending}
-              onClick={() => apply.mutate()}
-            >
-              {writeCount === 0 ? 'Nothing to import' : `Import ${formatCount(writeCount, 'row')}`}
-            </ActionButton>
-          )}
+          {/* Stays mounted, so that the second click of a double click misses "Import another". */}
+          <ActionButton
+            variant="primary"
+            disabled={writeCount === 0 || apply.isSuccess}
+            isBusy={apply.isPending}
+            onClick={() => apply.mutate()}
+          >
+            {apply.isSuccess ? 'Imported' : importLabel}
+          </ActionButton>
         </div>
       </footer>
     </>

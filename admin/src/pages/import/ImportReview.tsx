@@ -46,7 +46,7 @@ function RowOutcome({ row }: { row: ImportedRow }): ReactElement {
         <p className="caption">{row.key}</p>
       </td>
       <td>
-        {row.status === 'new' && <p className="caption">Not in the bank before this import.</p>}
+        {row.status === 'new' && <p className="clamped">Answer {row.answer}</p>}
         {row.status === 'unchanged' && <p className="caption">Same as in the bank.</p>}
         <ProblemList problems={problems} />
         <ChangeList changes={row.changes} />

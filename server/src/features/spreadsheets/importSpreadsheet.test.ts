@@ -12,6 +12,11 @@ const countQuestions = async (search) =>
   (await editor.read(`/items?kind=question&search=${search}`)).totalCount;
 const readDraft = async (itemPath) => (await editor.read(`/items/${itemPath}`)).draft;
 
+/** Returns the cells that make a row an update of the stored question `key`. */
+async function readIdentityCells(key) {
+  return { ID: key, Question: (await readDraft(`question/${key}`)).stem };
+}
+
 /** Imports one valid row, whose ID is `${idPrefix}-1`, with `changes`. Returns its outcome. */
 async function importRow(idPrefix, changes) {
   const [row] = createQuestionRows(idPrefix, 1);
@@ -87,6 +92,24 @@ test('a corrected answer changes a row that has no ID', async () => {
   expect(outcome.changes).toEqual([{ label: 'Answer', before: 'A', after: 'B' }]);
 });
 
+test('an accepted row reports its answer', async () => {
+  expect((await importRow('reported', { Answer: 'b' })).answer).toBe('B: A restricted brake hose');
+});
+
+test('a known ID with a reworded question updates the item', async () => {
+  await importRow('reworded');
+  expect((await importRow('reworded', { Question: 'Why?' })).status).toBe('changed');
+});
+
+test.each([
+  ['another area', { Area: 'A1', 'Focus area': 'A1.A' }],
+  ['other options', { A: 'Oil', B: 'Fuel', C: 'Coolant', D: 'Water' }],
+])('a known ID with an unrelated question and %s is refused', async (_name, cells) => {
+  await importRow('reused');
+  const { errors } = await importRow('reused', { Question: 'What makes blue smoke?', ...cells });
+  expect(errors).toEqual([expect.stringContaining('reused-1 belongs to a different question')]);
+});
+
 test('curly quotes and no-break spaces change nothing', async () => {
   await importRow('typography', { ID: '', A: "The driver's 2 mm pad" });
   const { status } = await importRow('typography', { ID: '', A: 'The driver’s 2\u00A0mm pad' });
@@ -103,6 +126,8 @@ test.each([
   ['defaults', {}, { pool: 'practice', difficulty: 3, format: 'direct' }],
   ['answer-text', { Answer: 'grease on ONE  set of pads' }, { correctIndex: 2 }],
   ['answer-letter', { Answer: 'd)' }, { correctIndex: 3 }],
+  ['answer-labeled', { Answer: 'B) A restricted brake hose' }, { correctIndex: 1 }],
+  ['focus-letter', { 'Focus area': 'b' }, { focusArea: 'A5.B' }],
   ['names', { Area: 'brakes', 'Focus area': 'DRUM BRAKES' }, { focusArea: 'A5.B' }],
   ['no-area', { Area: '', 'Focus area': 'Wheel & Tire' }, { focusArea: 'A4.D' }],
   ['format', { Question: 'All of these cause a pull EXCEPT:' }, { format: 'except' }],
@@ -139,9 +164,19 @@ test.each([
     'Card explanation: This cannot be empty.',
   ],
   ['a concept and the exam pool', { Concept: 'Card', Pool: 'exam' }, 'cannot be in the exam pool'],
-  ["a concept and a question's ID", { ID: 'a1-a-001', Concept: 'Card' }, 'it matches a question'],
+  [
+    "a concept and a question's ID",
+    { ...(await readIdentityCells('a1-a-001')), Concept: 'Card' },
+    'it matches a question',
+  ],
   ["the ID of a card's quiz", { ID: 'a1-a-012' }, 'is the quiz of the card a1-a-card-01'],
   ['a formula error', { B: '#NAME?' }, 'under B holds the formula error #NAME?'],
+  [
+    "one option's letter and another's text",
+    { Answer: 'A) A restricted brake hose' },
+    'is neither',
+  ],
+  ['only an ID and area', { Question: '', A: '', B: '', C: '', D: '' }, 'no question or options'],
   ['an unusable ID', { ID: 'a/b' }, 'ID: "a/b" is not usable.'],
 ])('a row with %s is refused', async (_name, cells, expectedMessage) => {
   expect((await importRow('refused', cells)).errors).toEqual([
@@ -151,7 +186,7 @@ test.each([
 
 test('a row that would leave the full test short is refused', async () => {
   const [{ key }] = await exhaustExamPool(editor, 'A3');
-  expect((await importRow('short', { ID: key })).errors).toEqual([
+  expect((await importRow('short', await readIdentityCells(key))).errors).toEqual([
     expect.stringContaining('A full test needs'),
   ]);
 });

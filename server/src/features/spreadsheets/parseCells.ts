@@ -13,6 +13,7 @@ import { foldText } from './textFolding.ts';
 export class RowError extends Error {}
 
 const ANSWER_LETTER_PATTERN = /^(?:option\s*)?\(?([a-d])[.)]?$/i;
+const LABELED_ANSWER_PATTERN = /^\(?([a-d]) ?[.):-] ?(.+)$/;
 
 export function parseKey(text: string): string {
   const key = text.toLowerCase().replace(/\s+/g, '-');
@@ -36,9 +37,13 @@ export function parseFocusArea(cells: Cells, areas: readonly AreaPlan[]): string
   if (candidateAreas.length === 0)
     throw new RowError(`Area: "${areaText}" is not one of A1 to A8.`);
 
-  const [match, otherMatch] = candidateAreas
-    .flatMap(({ focusAreas }) => focusAreas)
-    .filter((focusArea) => matchesCodeOrName(focusArea, text));
+  // ASE's task lists leave the area out of the code: "C" or "C. Disc Brakes" for A5.C.
+  const [match, otherMatch] = candidateAreas.flatMap(({ code: areaCode, focusAreas }) =>
+    focusAreas.filter(
+      (focusArea) =>
+        matchesCodeOrName(focusArea, text) || matchesCodeOrName(focusArea, areaCode + text),
+    ),
+  );
   if (otherMatch) throw new RowError(`Focus area: Several areas have a "${text}". Use its code.`);
   if (match) return match.code;
   const scope = areaText ? ` of ${areaText}` : '';
@@ -47,12 +52,23 @@ export function parseFocusArea(cells: Cells, areas: readonly AreaPlan[]): string
   );
 }
 
+/** Returns the index of the option that `text` repeats, alone or after its own letter, or -1. */
+function findOptionByText(text: string, options: readonly string[]): number {
+  const foldedOptions = options.map(foldText);
+  const exactIndex = foldedOptions.indexOf(foldText(text));
+  if (exactIndex !== -1) return exactIndex;
+  const [, letter, optionText] = LABELED_ANSWER_PATTERN.exec(foldText(text)) ?? [];
+  return foldedOptions.findIndex(
+    (option, index) => option === optionText && OPTION_LETTERS[index] === letter?.toUpperCase(),
+  );
+}
+
 /** Returns the index of the option that `text` names by letter or by repeating it. */
 export function parseAnswer(text: string, options: readonly string[]): number {
   if (text === '') throw new RowError('Answer: This cannot be empty. Use A, B, C or D.');
   const letter = ANSWER_LETTER_PATTERN.exec(text)?.[1]?.toUpperCase();
   const letterIndex = OPTION_LETTERS.findIndex((candidate) => candidate === letter);
-  const textIndex = options.map(foldText).indexOf(foldText(text));
+  const textIndex = findOptionByText(text, options);
 
   if (letterIndex === -1 && textIndex === -1) {
     throw new RowError(`Answer: "${text}" is neither A, B, C or D nor the text of an option.`);

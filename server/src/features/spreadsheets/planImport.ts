@@ -2,8 +2,9 @@ import { compareDrafts } from '@droplight/core/authoring/compareDrafts';
 import { QuestionSupply } from '@droplight/core/authoring/questionSupply';
 import type { AreaPlan } from '@droplight/core/contract/admin/planning';
 import type { ImportedRow } from '@droplight/core/contract/admin/spreadsheets';
+import { OPTION_LETTERS } from '@droplight/core/rules/questionFormat';
 import type { KeyedDraft } from '../editing/draftConversion.ts';
-import { buildDraft } from './buildDraft.ts';
+import { buildDraft, listOptions } from './buildDraft.ts';
 import type { BankItem } from './loadBankItems.ts';
 import { parseFocusArea, RowError } from './parseCells.ts';
 import type { SourceRow } from './readRows.ts';
@@ -28,11 +29,23 @@ function identifyRow({ location, cells }: SourceRow): RowIdentity {
 
 function refuseRow({ location, key, title }: RowIdentity, errors: string[]): PlannedRow {
   return {
-    outcome: { location, key, title, status: 'refused', errors, warnings: [], changes: [] },
+    outcome: {
+      location,
+      key,
+      title,
+      status: 'refused',
+      answer: null,
+      errors,
+      warnings: [],
+      changes: [],
+    },
   };
 }
 
 function acceptRow(row: SourceRow, areas: readonly AreaPlan[], matcher: RowMatcher): PlannedRow {
+  if (![row.cells.Question, ...listOptions(row.cells)].some(Boolean)) {
+    throw new RowError('This row has no question or options.');
+  }
   const focusArea = parseFocusArea(row.cells, areas);
   const { key, stored, warnings: matchWarnings } = matcher.matchRow(row, focusArea);
   const { draft, warnings: draftWarnings } = buildDraft(row.cells, focusArea, stored?.draft);
@@ -40,8 +53,9 @@ function acceptRow(row: SourceRow, areas: readonly AreaPlan[], matcher: RowMatch
   const changes = (stored ? compareDrafts(stored.draft, draft) : []).filter(
     ({ before, after }) => foldTypography(before) !== foldTypography(after),
   );
-  const warnings = [...row.warnings, ...matchWarnings, ...draftWarnings];
-  const outcome = { ...identifyRow(row), key, errors: [], warnings, changes };
+  const warnings = [...matchWarnings, ...draftWarnings];
+  const answer = `${OPTION_LETTERS[draft.correctIndex]}: ${draft.options[draft.correctIndex]}`;
+  const outcome = { ...identifyRow(row), key, answer, errors: [], warnings, changes };
   if (stored && changes.length === 0) return { outcome: { ...outcome, status: 'unchanged' } };
   return {
     outcome: { ...outcome, status: stored ? 'changed' : 'new' },

@@ -1,5 +1,6 @@
 import { MAX_IMPORT_ROWS } from '@droplight/core/contract/admin/spreadsheets';
 import { stringify } from 'csv-stringify/sync';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { readRows } from './readRows.ts';
@@ -27,6 +28,14 @@ async function readXlsx(rowsBySheet) {
     dateFormat: 'd-mmm',
   }));
   return readRows({ name: 'Rows.XLSX', bytes: await writeXlsxFile(sheets).toBuffer() });
+}
+
+/** Reads a workbook whose cell C2 shows 0.250, after a replacement in the XML file at `path`. */
+async function readPatchedXlsx(path, pattern, replacement) {
+  const rows = [HEADER, ROW.with(2, { value: 0.25, format: '0.000' })];
+  const files = unzipSync(await writeXlsxFile(rows).toBuffer());
+  files[path] = strToU8(strFromU8(files[path]).replace(pattern, replacement));
+  return readRows({ name: 'rows.xlsx', bytes: Buffer.from(zipSync(files)) });
 }
 
 describe('delimited text', () => {
@@ -70,6 +79,11 @@ describe('delimited text', () => {
     expect(warnings).toEqual(['The column "Author" is ignored.']);
   });
 
+  test.each(['8-Mar', 'Jan-32'])('refuses a row whose fraction became %s', async (text) => {
+    const { rows } = await readCsv(stringify([HEADER, ROW.with(2, text)]));
+    expect(rows[0].errors).toEqual([expect.stringContaining('the cell under A into a date')]);
+  });
+
   test('refuses a row with more cells than the header', async () => {
     const { rows } = await readCsv(stringify([HEADER, [...ROW, 'spilled']]));
     expect(rows[0].errors).toEqual([expect.stringContaining('more cells than the header')]);
@@ -104,10 +118,76 @@ describe('a workbook', () => {
     expect(rows[0].errors).toEqual([expect.stringContaining('the cell under A into a date')]);
   });
 
-  test('warns about a fraction, which the sheet may show as a percentage', async () => {
-    const { rows } = await readXlsx({ Sheet: [HEADER, ROW.with(2, 0.25)] });
-    expect(rows[0].warnings).toEqual([expect.stringContaining('holds the number 0.25')]);
+  test.each([
+    [0.25, '0%', '25%'],
+    [1, '0%', '100%'],
+    [0.01, '0.000', '0.010'],
+    [1.125, '# ??/??', '1 1/8'],
+    [1200, '#,##0" psi"', '1,200 psi'],
+    [-0.5, '+0.0°;-0.0°', '-0.5°'],
+    [20.5, '_("$"* #,##0.00_)', '$20.50'],
+    [7, '000', '007'],
+    [0.1 + 0.2, undefined, '0.3'],
+    [123456789012, undefined, '123456789012'],
+    [true, undefined, 'TRUE'],
+  ])('reads %s in the format %s as %s', async (value, format, expectedText) => {
+    const { rows } = await readXlsx({ Sheet: [HEADER, ROW.with(2, { value, format })] });
+    expect(rows[0]).toMatchObject({ cells: { A: expectedText }, errors: [] });
   });
+
+  test("applies Excel's built-in percent format", async () => {
+    const { rows } = await readPatchedXlsx('xl/styles.xml', /(<xf [^>]*numFmtId=)"\d{3}"/, '$1"9"');
+    expect(rows[0].cells.A).toBe('25%');
+  });
+
+  test("applies each sheet's own formats, below empty rows and beside empty columns", async () => {
+    const { rows } = await readXlsx({
+      'Pads & shoes': [HEADER, ROW.with(2, { value: 0.5, format: '0%' })],
+      Second: [[], [null, ...HEADER], [null, ...ROW.with(2, { value: 0.5, format: '0.00' })]],
+    });
+    expect(rows.map(({ cells }) => cells.A)).toEqual(['50%', '0.50']);
+  });
+
+  test('refuses a row whose number format is invalid', async () => {
+    const { rows } = await readXlsx({
+      Sheet: [HEADER, ROW.with(2, { value: 1, format: '0;0;0;0;0' })],
+    });
+    expect(rows[0].errors).toEqual([
+      expect.stringContaining('under A has an unknown number format'),
+    ]);
+  });
+
+  test('refuses a row whose formula failed', async () => {
+    const { rows } = await readPatchedXlsx(
+      'xl/worksheets/sheet1.xml',
+      /<c r="C2".*?<\/c>/,
+      '<c r="C2" t="e"><v>#REF!</v></c>',
+    );
+    expect(rows[0].errors).toEqual([
+      expect.stringContaining('under A holds the formula error #REF!'),
+    ]);
+  });
+
+  test('gives a merged cell to every row that it spans', async () => {
+    const { rows } = await readXlsx({
+      Sheet: [
+        HEADER,
+        ROW.with(0, { value: 'A6.B', rowSpan: 2 }),
+        ROW.with(0, null),
+        ROW.with(0, null),
+      ],
+    });
+    expect(rows.map(({ cells }) => cells['Focus area'])).toEqual(['A6.B', 'A6.B', '']);
+  });
+
+  test.each(['.xls', '.ods', '.numbers'])(
+    'saved as %s is refused with its type',
+    async (extension) => {
+      await expect(readRows({ name: `rows${extension}`, bytes: Buffer.alloc(8) })).rejects.toThrow(
+        `cannot read ${extension} files`,
+      );
+    },
+  );
 
   test('with a stray cell far from the table is refused with its address', async () => {
     const strayRow = [...Array(702).fill(null), 'stray'];

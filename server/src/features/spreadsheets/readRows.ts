@@ -1,3 +1,4 @@
+import { extname } from 'node:path';
 import { MAX_IMPORT_ROWS } from '@droplight/core/contract/admin/spreadsheets';
 import { normalizeText } from '@droplight/core/rules/text';
 import { unescapeCell } from './cellEscaping.ts';
@@ -15,6 +16,10 @@ import {
 } from './sheet.ts';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|DIV\/0!|[A-Z]+!)$/;
+// Excel turns a typed 3/8 or 1/32 into a date, and writes it to CSV as 8-Mar or Jan-32.
+const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const CONVERTED_DATE_PATTERN = new RegExp(`^(\\d{1,2}-${MONTH}|${MONTH}-\\d{2})$`);
+const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.xlsm', '.ods', '.numbers'];
 
 export interface SpreadsheetFile {
   name: string;
@@ -25,7 +30,6 @@ export interface SourceRow {
   location: string;
   cells: Cells;
   errors: string[];
-  warnings: string[];
 }
 
 interface Table extends Sheet {
@@ -54,26 +58,27 @@ function findTable(sheet: Sheet): Table | null {
   return { ...sheet, headerIndex, headings, columns };
 }
 
+function describeUnusableCell(value: CellValue | undefined, column: Column): string | null {
+  const text = toText(value);
+  if (FORMULA_ERROR_PATTERN.test(text)) {
+    return `The cell under ${column} holds the formula error ${text}.`;
+  }
+  if (value instanceof Date || CONVERTED_DATE_PATTERN.test(text)) {
+    return `The spreadsheet turned the cell under ${column} into a date or time.`;
+  }
+  // `readWorkbook` has converted every number with a usable format to text.
+  if (typeof value === 'number') return `The cell under ${column} has an unknown number format.`;
+  return null;
+}
+
 function readRow(values: CellValue[], columns: Table['columns'], location: string): SourceRow {
-  const row: SourceRow = { location, cells: {}, errors: [], warnings: [] };
+  const row: SourceRow = { location, cells: {}, errors: [] };
   for (const [index, column] of columns.entries()) {
     if (!column) continue;
     const value = values[index];
-    const text = toText(value);
-    row.cells[column] = text;
-    if (FORMULA_ERROR_PATTERN.test(text)) {
-      row.errors.push(
-        `The cell under ${column} holds the formula error ${text}. Format it as Text and type it again.`,
-      );
-    } else if (value instanceof Date) {
-      row.errors.push(
-        `The spreadsheet turned the cell under ${column} into a date or time. Format it as Text and type it again.`,
-      );
-    } else if (typeof value === 'number' && !Number.isInteger(value)) {
-      row.warnings.push(
-        `The cell under ${column} holds the number ${value}. If your sheet shows it another way, such as a percentage, format it as Text and type it again.`,
-      );
-    }
+    row.cells[column] = toText(value);
+    const problem = describeUnusableCell(value, column);
+    if (problem) row.errors.push(`${problem} Format it as Text and type it again.`);
   }
   if (values.slice(columns.length).some((value) => toText(value) !== '')) {
     row.errors.push(
@@ -104,12 +109,21 @@ function describeIgnoredParts(sheets: Sheet[], tables: Table[]): string[] {
   ];
 }
 
+async function readSheets({ name, bytes }: SpreadsheetFile): Promise<Sheet[]> {
+  const extension = extname(name).toLowerCase();
+  if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
+    throw createFileError(
+      `The import cannot read ${extension} files. Save or export this one as "Excel Workbook (.xlsx)", or paste its cells.`,
+    );
+  }
+  return extension === '.xlsx' ? readWorkbook(bytes) : [readDelimitedText(bytes)];
+}
+
 /** Reads the data rows of every sheet that has a header row. Throws a 4xx for an unusable file. */
-export async function readRows({
-  name,
-  bytes,
-}: SpreadsheetFile): Promise<{ rows: SourceRow[]; warnings: string[] }> {
-  const sheets = /\.xlsx$/i.test(name) ? await readWorkbook(bytes) : [readDelimitedText(bytes)];
+export async function readRows(
+  file: SpreadsheetFile,
+): Promise<{ rows: SourceRow[]; warnings: string[] }> {
+  const sheets = await readSheets(file);
   const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []);
   if (tables.length === 0) {
     throw createFileError(

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { getKeyPrefix } from '@droplight/core/authoring/fields';
 import { getAreaCode } from '@droplight/core/rules/areas';
-import { indexBy } from '@droplight/core/rules/collections';
+import { countWhere, indexBy } from '@droplight/core/rules/collections';
+import { distance } from 'fastest-levenshtein';
 import { listOptions } from './buildDraft.ts';
 import type { BankItem } from './loadBankItems.ts';
 import { parseKey, RowError } from './parseCells.ts';
@@ -9,6 +10,8 @@ import type { SourceRow } from './readRows.ts';
 import { foldText } from './textFolding.ts';
 
 const FINGERPRINT_LENGTH = 12;
+const MIN_SHARED_OPTION_COUNT = 2;
+const MAX_STEM_EDIT_RATIO = 0.5;
 
 interface RowMatch {
   key: string;
@@ -16,15 +19,29 @@ interface RowMatch {
   warnings: string[];
 }
 
-function calculateFingerprint(question: {
+interface QuestionText {
   focusArea: string;
   stem: string;
   options: string[];
-}): string {
-  const { focusArea, stem, options } = question;
+}
+
+function calculateFingerprint({ focusArea, stem, options }: QuestionText): string {
   const sortedOptions = options.map(foldText).sort();
   const identity = [getAreaCode(focusArea), foldText(stem), sortedOptions];
   return hash('sha256', JSON.stringify(identity)).slice(0, FINGERPRINT_LENGTH);
+}
+
+/** Detects a reused ID, such as two sheets that both number their rows from 1. */
+function isUnrelatedQuestion(stored: QuestionText, imported: QuestionText): boolean {
+  const storedOptions = stored.options.map(foldText);
+  const sharedOptionCount = countWhere(imported.options, (option) =>
+    storedOptions.includes(foldText(option)),
+  );
+  const isSameArea = getAreaCode(stored.focusArea) === getAreaCode(imported.focusArea);
+  if (isSameArea && sharedOptionCount >= MIN_SHARED_OPTION_COUNT) return false;
+
+  const editDistance = distance(foldText(stored.stem), foldText(imported.stem));
+  return editDistance > MAX_STEM_EDIT_RATIO * Math.max(stored.stem.length, imported.stem.length);
 }
 
 /** Decides which item each row of one file describes: by its ID, or else by its text. */
@@ -42,12 +59,10 @@ export class RowMatcher {
     this.#itemsByStem = indexBy(items, ({ draft }) => foldText(draft.stem));
   }
 
-  /** @throws {RowError} if the ID is unusable or an earlier row describes the same item. */
+  /** @throws {RowError} if the ID is unusable or taken, or an earlier row describes the same item. */
   matchRow({ cells, location }: SourceRow, focusArea: string): RowMatch {
-    const stem = cells.Question ?? '';
-    const key = cells.ID
-      ? parseKey(cells.ID)
-      : this.#deriveKey(focusArea, stem, listOptions(cells));
+    const question = { focusArea, stem: cells.Question ?? '', options: listOptions(cells) };
+    const key = cells.ID ? parseKey(cells.ID) : this.#deriveKey(question);
 
     const card = this.#itemsByQuizKey.get(key);
     if (card)
@@ -62,12 +77,20 @@ export class RowMatcher {
     this.#locationsByKey.set(key, location);
 
     const stored = this.#itemsByKey.get(key);
-    return { key, stored, warnings: this.#listWarnings(stored, stem) };
+    if (stored && isUnrelatedQuestion(stored.draft, question)) {
+      throw new RowError(
+        `ID: ${key} belongs to a different question, in ${stored.draft.focusArea}. Give this row a new ID, or leave its ID blank.`,
+      );
+    }
+    return { key, stored, warnings: this.#listWarnings(stored, question.stem) };
   }
 
-  #deriveKey(focusArea: string, stem: string, options: string[]): string {
-    const fingerprint = calculateFingerprint({ focusArea, stem, options });
-    return this.#itemsByFingerprint.get(fingerprint)?.key ?? getKeyPrefix(focusArea) + fingerprint;
+  #deriveKey(question: QuestionText): string {
+    const fingerprint = calculateFingerprint(question);
+    return (
+      this.#itemsByFingerprint.get(fingerprint)?.key ??
+      getKeyPrefix(question.focusArea) + fingerprint
+    );
   }
 
   #listWarnings(stored: BankItem | undefined, stem: string): string[] {
