@@ -1,5 +1,6 @@
 import { startPeriodicTasks } from '../../../background/periodicTasks.ts';
 import type { ServerContext } from '../../../context.ts';
+import { createDatabase, createPool } from '../../../database/client.ts';
 import { advanceMatches } from '../advanceMatches.ts';
 import type { MatchHub } from './matchHub.ts';
 import { recoverExpiredProcesses } from './outages.ts';
@@ -17,6 +18,9 @@ export async function startMatchTasks(
   hub: MatchHub,
 ): Promise<() => Promise<void>> {
   const { processId } = hub;
+  // A renewal that queued behind requests would turn a busy process into an outage.
+  const leasePool = createPool(context.pool.options.connectionString ?? '', 1);
+  const leaseDb = createDatabase(leasePool);
   let isSynchronized = false;
 
   async function recoverOutages(): Promise<void> {
@@ -25,10 +29,10 @@ export async function startMatchTasks(
 
   // A running process loses its lease if it stalls or cannot reach the database.
   async function maintainLease(): Promise<void> {
-    const [lease] = await renewLease(context.db, { processId });
+    const [lease] = await renewLease(leaseDb, { processId });
     if (lease) return;
     await recoverOutages();
-    await insertLease(context.db, { processId });
+    await insertLease(leaseDb, { processId });
     isSynchronized = false;
   }
 
@@ -53,11 +57,15 @@ export async function startMatchTasks(
 
   await maintainLease();
   await ensureSynchronized();
-  return startPeriodicTasks(
+  const stopTasks = startPeriodicTasks(
     [
       { name: 'maintainLease', intervalMs: LEASE_RENEWAL_INTERVAL_MS, run: maintainLease },
       { name: 'sweepMatches', intervalMs: SWEEP_INTERVAL_MS, run: sweepMatches },
     ],
     context,
   );
+  return async () => {
+    await stopTasks();
+    await leasePool.end();
+  };
 }
