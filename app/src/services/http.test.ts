@@ -84,3 +84,10 @@ test('a 200 from a Wi-Fi login page is a retryable failure', async () => {
   const error = await http.send({ url: '/profile' }).catch(toRequestError);
   expect([error.code, isRetryable(error)]).toEqual(['network_error', true]);
 });
+
+test('tokens that replace a session are saved even if loading the new session fails', async () => {
+  const { http, tokenVault } = await createExpiredSession({});
+  const tokens = { sessionToken: 'replacement', refreshToken: 'refresh-3' };
+  await expect(http.startSession(tokens)).rejects.toThrow();
+  expect(tokenVault.save).toHaveBeenCalledWith(expect.objectContaining(tokens));
+});

@@ -20,7 +20,7 @@ export interface Http {
 }
 
 interface HttpEvents {
-  onServerTime(serverTimeMs: number): void;
+  onServerTime(serverTimeMs: number, roundTripMs: number): void;
   /** The server refused the refresh token. Never called for a network error or a 5xx. */
   onSessionRefused(): void;
 }
@@ -42,6 +42,7 @@ export function createHttp(
   let pendingRefresh: Promise<void> | null = null;
 
   async function sendOnce<Reply>(request: HttpRequest, sessionToken?: string): Promise<Reply> {
+    const sentAtMs = Date.now();
     const response = await client.request<Reply>({
       ...request,
       headers: {
@@ -53,7 +54,7 @@ export function createHttp(
     // A Wi-Fi login page can answer 200 too, and must not count as an acknowledgement.
     if (!serverTimeMs)
       throw new AxiosError('Response has no X-Server-Time header', AxiosError.ERR_NETWORK);
-    events.onServerTime(serverTimeMs);
+    events.onServerTime(serverTimeMs, Date.now() - sentAtMs);
     return response.data;
   }
 
@@ -96,8 +97,10 @@ export function createHttp(
     },
 
     async startSession(tokens) {
-      // Setting a password has just revoked the current tokens, so other requests need these now.
+      // Setting a password has just revoked the current tokens, so these are needed even if the
+      // next request fails.
       credentials &&= { ...credentials, ...tokens };
+      if (credentials) await tokenVault.save(credentials);
       const session = await sendOnce<SessionInfo>({ url: '/auth/session' }, tokens.sessionToken);
       credentials = { ...tokens, ...session };
       await tokenVault.save(credentials);

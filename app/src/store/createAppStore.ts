@@ -17,7 +17,8 @@ export function createAppStore(services: AppServices): AppStore {
   const extraArgument: ThunkExtra = {
     services,
     http: createHttp(services, {
-      onServerTime: (serverTimeMs) => store.dispatch(recordServerTime(serverTimeMs)),
+      onServerTime: (serverTimeMs, roundTripMs) =>
+        store.dispatch(recordServerTime(serverTimeMs, roundTripMs)),
       onSessionRefused: () => void store.dispatch(closeSession({ shouldEraseData: false })),
     }),
     persistence: createPersistence(services.storage, {

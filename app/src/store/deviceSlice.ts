@@ -24,10 +24,15 @@ export function getServerNow(state: RootState): Date {
   return new Date(Date.now() + state.device.serverOffsetMs);
 }
 
-export function recordServerTime(serverTimeMs: number): AppThunk {
+/**
+ * `serverTimeMs` is up to `maxDelayMs` old. An offset that such a delay explains is kept, so that a
+ * slow reply does not set the clock back.
+ */
+export function recordServerTime(serverTimeMs: number, maxDelayMs = 0): AppThunk {
   return (dispatch, getState) => {
     const offsetMs = serverTimeMs - Date.now();
-    if (Math.abs(offsetMs - getState().device.serverOffsetMs) >= MIN_OFFSET_CHANGE_MS) {
+    const changeMs = offsetMs - getState().device.serverOffsetMs;
+    if (changeMs >= MIN_OFFSET_CHANGE_MS || changeMs <= -(MIN_OFFSET_CHANGE_MS + maxDelayMs)) {
       dispatch(deviceSlice.actions.serverOffsetChanged(offsetMs));
     }
   };
