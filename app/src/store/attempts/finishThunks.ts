@@ -6,6 +6,7 @@ import { getServerNow } from '../deviceSlice';
 import { enqueueWrite } from '../queue/enqueueWrite';
 import type { AppThunk } from '../types';
 import { attemptClosed, hasKey, listChangedAnswers, type LocalAttempt } from './attemptsSlice';
+import { cacheResult } from './cacheResult';
 
 export function isOutOfTime({ deadlineAt }: LocalAttempt, now: Date): boolean {
   return deadlineAt !== null && now >= new Date(deadlineAt);
@@ -26,30 +27,16 @@ function markPracticeTest(attempt: LocalAttempt, submittedAt: string): Submitted
   };
 }
 
-/** Applies a result to the cache at once. The server's data replaces it after the submit is sent. */
-function cacheResult(result: SubmittedAttempt): AppThunk {
+/** Also updates the cached summary, which would otherwise offer to resume the test until it reloads. */
+function closeAttempt(id: string): AppThunk {
   return (dispatch) => {
     dispatch(
-      testsApi.util.upsertQueryEntries([
-        { endpointName: 'getAttempt', arg: result.id, value: result },
-      ]),
-    );
-    dispatch(
-      testsApi.util.updateQueryData('getQuestionHistory', result.areaCode, (history) => {
-        history.missedIds = history.missedIds.filter((id) => !result.questionIds.includes(id));
-        for (const { questionId, correct } of result.answers) {
-          history.lastSeenAtById[questionId] = Date.parse(result.submittedAt);
-          if (!correct) history.missedIds.push(questionId);
-        }
-      }),
-    );
-    if (result.kind !== 'warmup') return;
-    dispatch(
       testsApi.util.updateQueryData('getTestSummary', undefined, ({ areas }) => {
-        const area = areas.find(({ areaCode }) => areaCode === result.areaCode);
-        if (area) area.bestWarmupScorePct = Math.max(area.bestWarmupScorePct ?? 0, result.scorePct);
+        const area = areas.find(({ openFullTest }) => openFullTest?.id === id);
+        if (area) area.openFullTest = null;
       }),
     );
+    dispatch(attemptClosed(id));
   };
 }
 
@@ -58,7 +45,10 @@ export function submitAttempt(id: string): AppThunk<Promise<void>> {
     const attempt = getState().attempts[id];
     if (!attempt) return;
 
-    const submittedAt = getServerNow(getState()).toISOString();
+    const now = getServerNow(getState());
+    // The server dates an expired test at its deadline, and the local streak must agree.
+    const submittedAt =
+      attempt.deadlineAt && isOutOfTime(attempt, now) ? attempt.deadlineAt : now.toISOString();
     const request = {
       answers: listChangedAnswers(attempt),
       submittedAt,
@@ -68,7 +58,7 @@ export function submitAttempt(id: string): AppThunk<Promise<void>> {
       enqueueWrite({ kind: 'submitAttempt', id, areaCode: attempt.areaCode, request }),
     );
     if (attempt.kind !== 'full') dispatch(cacheResult(markPracticeTest(attempt, submittedAt)));
-    dispatch(attemptClosed(id));
+    dispatch(closeAttempt(id));
   };
 }
 
@@ -87,6 +77,6 @@ export function submitExpiredAttempts(): AppThunk<LocalAttempt[]> {
 export function abandonAttempt(id: string): AppThunk {
   return (dispatch) => {
     void dispatch(enqueueWrite({ kind: 'abandonAttempt', id }));
-    dispatch(attemptClosed(id));
+    dispatch(closeAttempt(id));
   };
 }

@@ -6,14 +6,23 @@ import type {
 import type { AreaCode } from '@droplight/core/rules/areas';
 import { selectPracticeTest } from '@droplight/core/rules/questionSelection';
 import type { HttpRequest } from '../../services/http';
+import type { RequestError } from '../../services/requestError';
 import { baseApi } from '../api/baseApi';
 import { testsApi } from '../api/testsApi';
 import { generateId, getServerNow } from '../deviceSlice';
 import { enqueueWrite } from '../queue/enqueueWrite';
-import type { AppThunk } from '../types';
+import { flushQueue } from '../queue/flushQueue';
+import { selectPendingItems } from '../queue/queueSlice';
+import type { AppThunk, RootState } from '../types';
 import { attemptClosed, attemptOpened } from './attemptsSlice';
 
 const { getPracticePool, getQuestionHistory } = testsApi.endpoints;
+
+const UNSENT_TEST_ERROR: RequestError = {
+  status: null,
+  code: 'unsent_test',
+  message: "Your last test hasn't synced yet. Check your signal.",
+};
 
 /**
  * Starts a targeted test, or a warm-up if `target` is null, from the phone's copy of the pool.
@@ -78,9 +87,19 @@ function openFullTest(request: HttpRequest): AppThunk<Promise<string>> {
   };
 }
 
+function selectHasUnsentTest(state: RootState): boolean {
+  return selectPendingItems(state).some(
+    ({ write }) => write.kind === 'submitAttempt' || write.kind === 'abandonAttempt',
+  );
+}
+
 /** Starts a full test, which needs a connection. Resolves to the attempt id. */
 export function startFullTest(areaCode: AreaCode): AppThunk<Promise<string>> {
-  return (dispatch) => {
+  return async (dispatch, getState) => {
+    // Until a queued submit or quit arrives, the server would resume that test instead.
+    if (selectHasUnsentTest(getState())) await dispatch(flushQueue());
+    if (selectHasUnsentTest(getState())) throw UNSENT_TEST_ERROR;
+
     const data = { id: dispatch(generateId()), areaCode, kind: 'full' };
     return dispatch(openFullTest({ method: 'POST', url: '/attempts', data }));
   };

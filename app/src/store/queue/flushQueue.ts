@@ -1,9 +1,11 @@
+import type { SubmittedAttempt } from '@droplight/core/contract/attempts';
 import type { CardReviewList } from '@droplight/core/contract/flashcards';
 import { indexBy } from '@droplight/core/rules/collections';
 import { MAX_REVIEWS_PER_REQUEST } from '@droplight/core/rules/flashcards';
 import { isRetryable, toRequestError, type RequestError } from '../../services/requestError';
 import { baseApi } from '../api/baseApi';
 import { cacheCardReviews } from '../api/flashcardsApi';
+import { cacheResult } from '../attempts/cacheResult';
 import { flushFinished, flushStarted } from '../connectionSlice';
 import { selectProfileId } from '../session/sessionSlice';
 import type { AppThunk, RootState, ThunkExtra } from '../types';
@@ -30,6 +32,16 @@ function selectNextBatch(state: RootState, maxSize: number): QueueItem[] {
   return otherWriteIndex === -1 ? items : items.slice(0, Math.max(otherWriteIndex, 1));
 }
 
+function cacheReply([item]: QueueItem[], reply: unknown): AppThunk {
+  return (dispatch) => {
+    if (item?.write.kind === 'reviewCard') dispatch(cacheCardReviews(reply as CardReviewList));
+    if (item?.write.kind !== 'submitAttempt') return;
+    const result = reply as SubmittedAttempt;
+    // A practice test's result was cached when the phone marked it.
+    if (result.kind === 'full') dispatch(cacheResult(result));
+  };
+}
+
 /** Resolves to the error, or to null once `batch` is acknowledged and removed from the queue. */
 function sendBatch(batch: QueueItem[]): AppThunk<Promise<RequestError | null>> {
   return async (dispatch, getState, { http }) => {
@@ -38,7 +50,7 @@ function sendBatch(batch: QueueItem[]): AppThunk<Promise<RequestError | null>> {
       const reply = await http.send(createRequest(batch.map(({ write }) => write)));
       // After a sign-out, the store may hold another learner's data.
       if (selectProfileId(getState()) !== profileId) return null;
-      if (batch.every(isCardReview)) dispatch(cacheCardReviews(reply as CardReviewList));
+      dispatch(cacheReply(batch, reply));
       dispatch(writesRemoved(batch));
       return null;
     } catch (cause) {
