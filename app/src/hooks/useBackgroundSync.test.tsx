@@ -71,3 +71,15 @@ test('a refusal from an earlier launch is not announced again', async () => {
 
   expect(screen.queryByText('No such card.')).toBeNull();
 });
+
+test('a failed refresh of cached data is retried, without the queries that succeeded', async () => {
+  const app = await launchTestApp();
+  app.server.setRoute('GET /attempts/summary', () => Promise.reject(new HttpFailure(503)));
+  await app.restart();
+  renderHook(useBackgroundSync, { wrapper: app.wrapper });
+  app.server.requests = [];
+
+  await act(() => jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS));
+
+  expect(app.server.requests.map(({ route }) => route)).toEqual(['GET /attempts/summary']);
+});

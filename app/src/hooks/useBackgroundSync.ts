@@ -3,8 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useNotice } from '../components/organisms';
 import { selectIsOnline } from '../store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectHasFailedDownload } from '../store/offline/offlineQueries';
-import { synchronizeData } from '../store/offline/synchronize';
+import { refetchFailedQueries, synchronizeData } from '../store/offline/synchronize';
 import { selectPendingCount, selectRefusedItems } from '../store/queue/queueSlice';
 import type { AppThunk } from '../store/types';
 import { useForegroundListener } from './useForegroundListener';
@@ -15,9 +14,9 @@ const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 function retryFailedSync(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const isQueueStalled = selectPendingCount(state) > 0 && !state.connection.isFlushing;
-    const canRetryDownload = selectIsOnline(state) && selectHasFailedDownload(state);
-    if (isQueueStalled || canRetryDownload) void dispatch(synchronizeData());
+    if (state.connection.isFlushing) return;
+    if (selectPendingCount(state) > 0) void dispatch(synchronizeData());
+    else if (selectIsOnline(state)) dispatch(refetchFailedQueries());
   };
 }
 

@@ -9,15 +9,19 @@ export interface OfflineQuery<Data = unknown> {
   areaCode: AreaCode | undefined;
   /** Fetches only if nothing is cached. */
   subscribe(): AppThunk<PromiseLike<unknown>>;
+  refetch(): AppThunk<PromiseLike<unknown>>;
   selectData(state: RootState): Data | undefined;
-  /** True if nothing is cached and the last download failed. */
+  /** True if the last download failed, even if an earlier one is cached. */
   selectHasFailed(state: RootState): boolean;
   restoreData(data: unknown): UnknownAction;
 }
 
 interface QueryEndpoint<Arg, Data> {
   name: string;
-  initiate(arg: Arg): AppThunk<PromiseLike<unknown>>;
+  initiate(
+    arg: Arg,
+    options?: { subscribe: boolean; forceRefetch: boolean },
+  ): AppThunk<PromiseLike<unknown>>;
   select(arg: Arg): (state: RootState) => { data?: Data; isError: boolean };
 }
 
@@ -30,11 +34,9 @@ export function defineOfflineQuery<Arg extends AreaCode | undefined, Data>(
     storageKey: `cache/${endpoint.name}/${arg ?? 'all'}`,
     areaCode: arg,
     subscribe: () => endpoint.initiate(arg),
+    refetch: () => endpoint.initiate(arg, { subscribe: false, forceRefetch: true }),
     selectData: (state) => selectResult(state).data,
-    selectHasFailed(state) {
-      const { data, isError } = selectResult(state);
-      return isError && data === undefined;
-    },
+    selectHasFailed: (state) => selectResult(state).isError,
     // `baseApi` has no static knowledge of injected endpoints, hence the cast.
     restoreData: (value) =>
       baseApi.util.upsertQueryEntries([{ endpointName: endpoint.name, arg, value } as never]),

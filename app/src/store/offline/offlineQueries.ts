@@ -31,10 +31,6 @@ export const OFFLINE_QUERIES: OfflineQuery[] = [
   ),
 ];
 
-export function selectHasFailedDownload(state: RootState): boolean {
-  return OFFLINE_QUERIES.some((query) => query.selectHasFailed(state));
-}
-
 /** Returns the number of areas whose practice tests and cards work without a connection. */
 export function selectDownloadedAreaCount(state: RootState): number {
   const missingQueries = OFFLINE_QUERIES.filter((query) => query.selectData(state) === undefined);

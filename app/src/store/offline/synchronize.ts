@@ -42,3 +42,11 @@ export function synchronizeData(): AppThunk<Promise<void>> {
     await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
   };
 }
+
+export function refetchFailedQueries(): AppThunk {
+  return (dispatch, getState) => {
+    for (const query of OFFLINE_QUERIES) {
+      if (query.selectHasFailed(getState())) void dispatch(query.refetch());
+    }
+  };
+}

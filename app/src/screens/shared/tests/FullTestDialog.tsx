@@ -1,6 +1,6 @@
 import { countFreeTestsLeft } from '@droplight/core/rules/allowances';
 import type { AreaCode } from '@droplight/core/rules/areas';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { InlineError, MessageStrip } from '../../../components/molecules';
 import { Dialog } from '../../../components/organisms';
 import { useArea } from '../../../hooks/useAreas';
@@ -8,7 +8,8 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePlan } from '../../../hooks/usePlan';
 import { toRequestError } from '../../../services/requestError';
 import { startFullTest } from '../../../store/attempts/startThunks';
-import { useAppDispatch } from '../../../store/hooks';
+import { selectIsOnline } from '../../../store/connectionSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 interface FullTestDialogProps {
   areaCode: AreaCode;
@@ -29,11 +30,16 @@ export function FullTestDialog({
   const area = useArea(areaCode);
   const plan = usePlan();
 
+  const isOnline = useAppSelector(selectIsOnline);
+  const [mayHaveStarted, setMayHaveStarted] = useState(false);
   const start = useAsyncAction(async () => {
     try {
       onStarted(await dispatch(startFullTest(areaCode)));
     } catch (error) {
-      if (toRequestError(error).code !== 'pro_required') throw error;
+      const { code } = toRequestError(error);
+      // A lost reply looks the same as a lost request.
+      if (isOnline && (code === 'timeout' || code === 'network_error')) setMayHaveStarted(true);
+      if (code !== 'pro_required') throw error;
       onProRequired();
     }
   });
@@ -57,10 +63,17 @@ export function FullTestDialog({
           onPress: () => start.run(),
         },
       ]}
-      dismissLabel="Not now"
+      dismissLabel={start.isPending || mayHaveStarted ? 'Close' : 'Not now'}
       onClose={onClose}
     >
-      {plan === 'free' && <MessageStrip tone="warning" message={`This uses ${cost}.`} />}
+      {mayHaveStarted ? (
+        <MessageStrip
+          tone="warning"
+          message="The clock may already be running. Retry opens that same test."
+        />
+      ) : (
+        plan === 'free' && <MessageStrip tone="warning" message={`This uses ${cost}.`} />
+      )}
       {start.error && <InlineError message={start.error.message} />}
     </Dialog>
   );
