@@ -154,3 +154,14 @@ test('the connection message counts the items that wait', async () => {
   await queueReviews(3);
   expect(selectConnectionMessage(app.getState())).toBe("You're offline · 3 items waiting to sync");
 });
+
+test('sign-out does not wait for the server after a failed flush', async () => {
+  failRoute('POST /reviews', new AxiosError('Timeout', AxiosError.ECONNABORTED));
+  delayRoute('POST /auth/sign-out', {});
+  await app.dispatch(reviewCard(createFlashcard('A5', 0), 0));
+
+  void app.dispatch(signOut());
+  await flushAsyncWork();
+
+  expect(app.getState().session.status).toBe('signedOut');
+});

@@ -65,7 +65,11 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
     await dispatch(flushQueue());
     // If the server is unreachable, its session expires unused: the tokens are erased below.
-    await http.send({ method: 'POST', url: '/auth/sign-out', data: {} }).catch(() => undefined);
+    const revocation = http
+      .send({ method: 'POST', url: '/auth/sign-out', data: {} })
+      .catch(() => undefined);
+    // After a failed flush, waiting would most likely add a second timeout.
+    if (!getState().connection.didLastFlushFail) await revocation;
     await dispatch(closeSession({ shouldEraseData: selectPendingCount(getState()) === 0 }));
   };
 }
