@@ -1,12 +1,10 @@
-import type { EditableProfile } from '@droplight/core/contract/profile';
+import type { ProfileUpdate } from '@droplight/core/contract/profile';
 import { toRequestError } from '../../services/requestError';
 import { enqueueWrite } from '../queue/enqueueWrite';
 import { selectPendingItems } from '../queue/queueSlice';
 import { closeSession } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
 import { accountApi } from './accountApi';
-
-export type StudySettings = Omit<EditableProfile, 'displayName' | 'role'>;
 
 function applyPendingSettings(): AppThunk {
   return (dispatch, getState) => {
@@ -34,7 +32,7 @@ accountApi.enhanceEndpoints({
 });
 
 /** Changes settings at once on this phone, offline too, and queues the change for the server. */
-export function changeSettings(request: Partial<StudySettings>): AppThunk<Promise<void>> {
+export function changeSettings(request: ProfileUpdate): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const id = Object.keys(request).join();
     const stored = dispatch(enqueueWrite({ kind: 'changeSetting', id, request }));

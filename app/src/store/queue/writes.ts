@@ -77,7 +77,7 @@ export function listAffectedTags(write: QueuedWrite): TagDescription<LearnerTag>
     case 'saveQuestion':
       return [{ type: 'QuestionHistory', id: write.areaCode }];
     case 'changeSetting':
-      return ['Profile', 'Progress'];
+      return ['Profile', 'Progress', 'Challenge'];
     case 'reviewCard':
       return ['Analysis', 'Progress'];
   }

@@ -3,6 +3,7 @@ import { Button, Card, Divider } from '../../../components/atoms';
 import { InlineError, MessageStrip, PageHeading } from '../../../components/molecules';
 import { Dialog, useNotice } from '../../../components/organisms';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { toRequestError } from '../../../services/requestError';
 import { deleteAccount } from '../../../store/api/settingsApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { ManageButton } from '../../shared/ManageButton';
@@ -16,8 +17,17 @@ export function AccountDeletionScreen(): ReactElement {
 
   const deletion = useAsyncAction(async () => {
     setIsDialogOpen(false);
-    await dispatch(deleteAccount());
-    showNotice({ kind: 'success', message: 'Your account is deleted.' });
+    try {
+      await dispatch(deleteAccount());
+      showNotice({ kind: 'success', message: 'Your account is deleted.' });
+    } catch (error) {
+      // A 401 returns to Welcome, where `deletion.error` cannot be shown.
+      if (toRequestError(error).status !== 401) throw error;
+      showNotice({
+        kind: 'error',
+        message: 'You were signed out before we could confirm the deletion.',
+      });
+    }
   });
 
   const footer = (

@@ -3,11 +3,11 @@ import { getDisplayNameError } from '@droplight/core/rules/inputs';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, Card } from '../../../components/atoms';
-import { InlineError } from '../../../components/molecules';
 import { Dialog, useNotice } from '../../../components/organisms';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useGetProfileQuery, useUpdateProfileMutation } from '../../../store/api/accountApi';
+import { useGetProfileQuery } from '../../../store/api/accountApi';
+import { changeSettings } from '../../../store/api/settingsApi';
+import { useAppDispatch } from '../../../store/hooks';
 import { DisplayNameField } from '../../shared/profileFields/DisplayNameField';
 import { RoleField } from '../../shared/profileFields/RoleField';
 import { SettingsLayout } from '../shared/SettingsLayout';
@@ -15,9 +15,10 @@ import { SettingsLayout } from '../shared/SettingsLayout';
 export function ProfileDetailsScreen({
   navigation,
 }: ScreenProps<'ProfileDetails'>): ReactElement | null {
+  const dispatch = useAppDispatch();
   const showNotice = useNotice();
   const { data: profile } = useGetProfileQuery();
-  const [updateProfile, { isSuccess: isSaved }] = useUpdateProfileMutation();
+  const [isSaved, setIsSaved] = useState(false);
   const [changes, setChanges] = useState<Pick<ProfileUpdate, 'displayName' | 'role'>>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -26,12 +27,13 @@ export function ProfileDetailsScreen({
   const nameError = getDisplayNameError(draft?.displayName ?? '');
   const hasChanges = draft?.displayName !== profile?.displayName || draft?.role !== profile?.role;
 
-  const save = useAsyncAction(async () => {
+  async function saveChanges(): Promise<void> {
     setHasSubmitted(true);
     if (nameError) return;
-    await updateProfile(changes).unwrap();
+    if (hasChanges) await dispatch(changeSettings(changes));
     showNotice({ kind: 'success', message: 'Profile saved.' });
-  });
+    setIsSaved(true);
+  }
 
   usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
@@ -45,16 +47,8 @@ export function ProfileDetailsScreen({
     navigation.dispatch(action);
   }
 
-  const footer = (
-    <>
-      {save.error && <InlineError message={save.error.message} />}
-      <Button
-        label={save.canRetry ? 'Retry' : 'Save'}
-        isLoading={save.isPending}
-        onPress={() => save.run()}
-      />
-    </>
-  );
+  const footer = <Button label="Save" onPress={() => void saveChanges()} />;
+
   return (
     <SettingsLayout title="Profile" footer={footer}>
       <Card gap={20}>

@@ -26,7 +26,7 @@ export function OfflineSection(): ReactElement {
           icon="offline"
           tone={isDownloaded ? 'success' : 'warning'}
           title={`${areaCount} of ${AREA_CODES.length} areas on this phone`}
-          detail="Their warm-ups, focus tests and cards work without a signal."
+          detail="Their warm-ups, targeted tests and cards work without a signal."
         />
         <Divider />
         <FactRow

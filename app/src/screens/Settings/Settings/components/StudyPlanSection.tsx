@@ -1,8 +1,8 @@
-import type { Profile } from '@droplight/core/contract/profile';
+import type { Profile, ProfileUpdate } from '@droplight/core/contract/profile';
 import { useState, type ReactElement } from 'react';
 import { Card, Divider } from '../../../../components/atoms';
 import { PickerField, SectionHeading } from '../../../../components/molecules';
-import { changeSettings, type StudySettings } from '../../../../store/api/settingsApi';
+import { changeSettings } from '../../../../store/api/settingsApi';
 import { useAppDispatch } from '../../../../store/hooks';
 import { ExamDateField } from '../../../shared/profileFields/ExamDateField';
 import { ReminderFields } from '../../../shared/profileFields/ReminderFields';
@@ -11,8 +11,7 @@ import { TargetAreasSheet } from './TargetAreasSheet';
 export function StudyPlanSection({ profile }: { profile: Profile }): ReactElement {
   const dispatch = useAppDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const saveChange = (change: Partial<StudySettings>): void =>
-    void dispatch(changeSettings(change));
+  const saveChange = (change: ProfileUpdate): void => void dispatch(changeSettings(change));
 
   return (
     <>
