@@ -4,6 +4,9 @@ import { flushAsyncWork, launchTestApp } from '../../../../test/harness';
 import { FlashcardDeckScreen } from '.';
 
 const FIRST_CARD = createFlashcard('A5', 0);
+const TAP_INTERVAL_MS = 500;
+
+const waitBetweenTaps = () => act(() => jest.advanceTimersByTimeAsync(TAP_INTERVAL_MS));
 
 async function renderDeck(params) {
   const app = await launchTestApp();
@@ -12,13 +15,18 @@ async function renderDeck(params) {
   render(<FlashcardDeckScreen navigation={navigation} route={{ params }} />, {
     wrapper: app.wrapper,
   });
-  await act(flushAsyncWork);
+  await waitBetweenTaps();
   return navigation;
 }
 
 async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await act(flushAsyncWork);
+  await waitBetweenTaps();
+}
+
+function pressInQuickSuccession(names) {
+  for (const name of names) fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('an unfiltered deck starts with a target area', async () => {
@@ -57,4 +65,19 @@ test('stopping before any answer leaves the screen', async () => {
 test('a focus area without cards shows the empty state', async () => {
   await renderDeck({ areaCode: 'A5', focusAreaId: 'empty-focus-area' });
   expect(screen.getByText('No cards here yet')).toBeOnTheScreen();
+});
+
+test('a double tap on "Flip card" does not skip the explanation', async () => {
+  await renderDeck({});
+  pressInQuickSuccession(['Flip card', 'Take the quiz']);
+  expect(screen.getByRole('button', { name: FIRST_CARD.explanation })).toBeOnTheScreen();
+});
+
+test('a double tap on "Next card" does not flip the next card', async () => {
+  await renderDeck({});
+  await pressControl('Flip card');
+  await pressControl('Take the quiz');
+  await pressControl('A. First', 'radio');
+  pressInQuickSuccession(['Next card', 'Flip card']);
+  expect(screen.getByRole('button', { name: 'Flip card' })).toBeOnTheScreen();
 });

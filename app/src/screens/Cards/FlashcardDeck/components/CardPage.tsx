@@ -6,8 +6,11 @@ import { reviewCard, type CardResult } from '../../../../store/cards/reviewCard'
 import type { StudyCard } from '../../../../store/cards/selectStudyCards';
 import { useAppDispatch } from '../../../../store/hooks';
 import { CardQuiz } from './CardQuiz';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FlipCard } from './FlipCard';
 import { ScheduleStatus } from './ScheduleStatus';
+
+type FlipSource = 'card' | 'footer';
 
 interface CardPageProps {
   header: ReactNode;
@@ -29,6 +32,7 @@ export function CardPage({
 }: CardPageProps): ReactElement {
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<'concept' | 'explanation' | 'quiz'>('concept');
+  const [flipSource, setFlipSource] = useState<FlipSource>();
   // A ref, because a second tap can arrive before the first one has rendered.
   const isAnsweredRef = useRef(false);
 
@@ -64,12 +68,22 @@ export function CardPage({
   }
 
   const isFlipped = step === 'explanation';
-  const flipCard = (): void => setStep(isFlipped ? 'concept' : 'explanation');
-  const footer = isFlipped ? (
-    <Button label="Take the quiz" trailingIcon="arrowRight" onPress={() => setStep('quiz')} />
-  ) : (
-    <Button label="Flip card" icon="refresh" onPress={flipCard} />
+
+  function flipCard(source: FlipSource): void {
+    setFlipSource(source);
+    setStep(isFlipped ? 'concept' : 'explanation');
+  }
+
+  const footer = (
+    <DoubleTapGuard key={step} isEnabled={flipSource !== 'card'}>
+      {isFlipped ? (
+        <Button label="Take the quiz" trailingIcon="arrowRight" onPress={() => setStep('quiz')} />
+      ) : (
+        <Button label="Flip card" icon="refresh" onPress={() => flipCard('footer')} />
+      )}
+    </DoubleTapGuard>
   );
+
   return (
     <ScreenLayout header={header} footer={footer}>
       <ScreenScroll contentContainerStyle={styles.content}>
@@ -77,7 +91,7 @@ export function CardPage({
           card={card}
           isFlipped={isFlipped}
           remainingCount={remainingCount}
-          onFlip={flipCard}
+          onFlip={() => flipCard('card')}
         />
       </ScreenScroll>
     </ScreenLayout>

@@ -6,6 +6,7 @@ import { ScreenLayout } from '../../../../components/templates';
 import type { CardResult } from '../../../../store/cards/reviewCard';
 import type { StudyCard } from '../../../../store/cards/selectStudyCards';
 import { CardPage } from './CardPage';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { RoundProgress } from './RoundProgress';
 import { RoundSummary } from './RoundSummary';
 
@@ -53,7 +54,7 @@ export function Round({ title, cards, deckCounts, onContinue, onExit }: RoundPro
     return (
       <ScreenLayout
         header={<TitleBar title={title} closeLabel="Close" onBack={onExit} />}
-        footer={footer}
+        footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}
       >
         <RoundSummary results={results} deckCounts={deckCounts} />
       </ScreenLayout>
