@@ -17,7 +17,7 @@ export function LoadingState({ cardCount = 3 }: { cardCount?: number }): ReactEl
           <GhostBlock width="70%" />
         </Card>
       ))}
-      <ActivityIndicator aria-label="Loading" color={spinnerColor} />
+      <ActivityIndicator accessible accessibilityLabel="Loading" color={spinnerColor} />
     </Column>
   );
 }
