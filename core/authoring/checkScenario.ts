@@ -65,13 +65,13 @@ function listPathErrors(path: string[], scenario: ScenarioText): string[] {
   const trace = traceEvidence(scenario, path);
   const requiredPrecautions = trace.flatMap(({ step }) => step.precautions);
   const messages = trace.flatMap(({ step, eliminatedCauses, wasProvedBefore, hazard }) => {
-    if (hazard) return [`"${step.testId}" is unsafe at that point.`];
-    if (wasProvedBefore) return [`The cause is already proved before "${step.testId}".`];
+    if (hazard) return [`"${step.label}" is unsafe at that point.`];
+    if (wasProvedBefore) return [`The cause is already proved before "${step.label}".`];
     const isUseful =
       step.role === 'basic' ||
       requiredPrecautions.includes(step.testId) ||
       (step.role === 'diagnostic' && eliminatedCauses.length > 0);
-    return isUseful ? [] : [`"${step.testId}" separates no open cause at that point.`];
+    return isUseful ? [] : [`"${step.label}" separates no open cause at that point.`];
   });
   if (!trace.at(-1)?.isProvedAfter) messages.push('It does not prove the root cause.');
   return messages;

@@ -1,5 +1,8 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { hasFailureCode } from './requestFailure';
+
+// The default scheduler is a timer, which lets a double click submit twice before `isPending` renders.
+notifyManager.setScheduler(queueMicrotask);
 
 export const SESSION_QUERY_KEY = ['/session'];
 

@@ -145,7 +145,46 @@
   background: var(--card);
   box-shadow: var(--shadow-raised);
 }
-@media (width < 1180px) {
+/* A narrow sidebar leaves room for the preview beside a form. */
+@media (900px <= width < 1180px) {
+  .shell {
+    grid-template-columns: 106px minmax(0, 1fr);
+  }
+  .shell > main {
+    padding-inline: 16px;
+  }
+  .sidebar {
+    gap: 12px;
+    padding: 14px 6px 10px;
+  }
+  .sidebar nav a {
+    position: relative;
+    flex-direction: column;
+    gap: 2px;
+    height: auto;
+    padding: 8px 4px;
+    border-radius: 16px;
+    font-size: 12px;
+    line-height: 15px;
+    text-align: center;
+    white-space: normal;
+  }
+  .sidebar nav .count {
+    position: absolute;
+    top: 2px;
+    right: 4px;
+  }
+  .brand,
+  .account {
+    justify-content: center;
+    padding-inline: 0;
+  }
+  .brand p,
+  .account span {
+    display: none;
+  }
+}
+@media (width < 1000px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }

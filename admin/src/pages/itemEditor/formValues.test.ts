@@ -1,7 +1,7 @@
 import { checkDraft } from '@droplight/core/authoring/checkDraft';
 import { readAllContent } from '@droplight/server/features/content/readContentFiles';
 import { expect, test } from 'vitest';
-import { createEmptyValues, toDraftInput, toFormValues } from './formValues';
+import { checkAnswerChange, createEmptyValues, toDraftInput, toFormValues } from './formValues';
 import { addStep, removeCause, removeStep } from './scenario/scenarioValues';
 
 const scenarioDrafts = readAllContent()
@@ -46,3 +46,19 @@ test("the answer's note is left out of the draft", () => {
   };
   expect(toDraftInput(values).optionNotes).toEqual(['a', null, 'c', 'd']);
 });
+
+test.each([
+  ['the old explanation', 'A is right.', ['explanation']],
+  ['a new explanation', 'B is right.', []],
+])(
+  'a changed answer with %s gets the matching suggestions',
+  (_name, explanation, expectedFields) => {
+    const baseValues = {
+      ...createEmptyValues('question'),
+      correctIndex: 0,
+      explanation: 'A is right.',
+    };
+    const problems = checkAnswerChange(baseValues, { ...baseValues, correctIndex: 1, explanation });
+    expect(problems.map(({ field }) => field)).toEqual(expectedFields);
+  },
+);

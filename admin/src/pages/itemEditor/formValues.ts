@@ -5,6 +5,7 @@ import type {
   QuestionDraft,
 } from '@droplight/core/authoring/drafts';
 import { DEFAULT_DIFFICULTY } from '@droplight/core/authoring/fields';
+import { createWarning, type ContentProblem } from '@droplight/core/authoring/problems';
 import { OPTION_LETTERS } from '@droplight/core/rules/questionFormat';
 import {
   createScenarioValues,
@@ -50,11 +51,21 @@ export function omitNullProperties(value: unknown): unknown {
 }
 
 /** The form keeps the answer's hidden note, in case the editor picks another answer again. */
-function omitAnswerNote(values: MultipleChoiceValues): MultipleChoiceValues {
+export function omitAnswerNote(values: MultipleChoiceValues): MultipleChoiceValues {
   const optionNotes = values.optionNotes.map((note, index) =>
     index === values.correctIndex ? null : note,
   );
   return { ...values, optionNotes };
+}
+
+/** Suggests a review of an explanation that was written for another answer. */
+export function checkAnswerChange(baseValues: ItemValues, values: ItemValues): ContentProblem[] {
+  if (baseValues.kind === 'scenario' || values.kind === 'scenario') return [];
+  const isAnswerChanged =
+    baseValues.correctIndex !== null && baseValues.correctIndex !== values.correctIndex;
+  return isAnswerChanged && baseValues.explanation === values.explanation
+    ? [createWarning('explanation', 'The answer changed. Check that this still explains it.')]
+    : [];
 }
 
 /** Returns the draft that the form describes, not yet validated. */

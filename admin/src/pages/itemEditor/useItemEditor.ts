@@ -9,7 +9,13 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useOutletContext } from 'react-router';
 import { requestApi } from '../../api/requestApi';
-import { createEmptyValues, toDraftInput, toFormValues, type ItemValues } from './formValues';
+import {
+  checkAnswerChange,
+  createEmptyValues,
+  toDraftInput,
+  toFormValues,
+  type ItemValues,
+} from './formValues';
 import { readUnsavedWork, writeUnsavedWork, type EditBase } from './unsavedWork';
 
 const KEY_SUFFIX_LENGTH = 8;
@@ -70,8 +76,10 @@ export function useItemEditor(kind: ItemKind, item: ItemDetail | undefined): Ite
   }
 
   const isRecovered = isDirty && base === recovered?.base;
+  const { draft, problems } = checkDraft(draftInput);
   return {
-    ...checkDraft(draftInput),
+    draft,
+    problems: [...problems, ...checkAnswerChange(base.values, values)],
     form,
     values,
     base,

@@ -8,7 +8,7 @@ import type { FlashcardDraft } from '@droplight/core/authoring/drafts';
 import { getAreaCode } from '@droplight/core/rules/areas';
 import type { ReactElement } from 'react';
 import { useFigureResolver } from '../figures/useFigureResolver';
-import type { MultipleChoiceValues } from '../formValues';
+import { omitAnswerNote, type MultipleChoiceValues } from '../formValues';
 import { PhoneScreen } from '../PhoneScreen';
 
 type CardText = Pick<FlashcardDraft, 'focusArea' | 'concept' | 'cardExplanation'>;
@@ -55,7 +55,7 @@ export function MultipleChoicePreview({ values }: { values: MultipleChoiceValues
       {correctIndex !== null && (
         <Card>
           <AnswerExplanation
-            question={{ ...values, correctIndex, takeaway }}
+            question={{ ...omitAnswerNote(values), correctIndex, takeaway }}
             chosenIndex={correctIndex}
           />
         </Card>
