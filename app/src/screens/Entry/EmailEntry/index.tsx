@@ -61,8 +61,12 @@ export function EmailEntryScreen({ navigation, route }: ScreenProps<'EmailEntry'
   const submitLabel = usesPassword ? 'Sign in' : 'Send me a code';
   return (
     <EntryLayout
-      title="Sign in"
-      subtitle="New here? An email code creates your account."
+      title={route.params.method === 'code' ? 'Get started' : 'Welcome back'}
+      subtitle={
+        usesPassword
+          ? 'Never set a password? Use an email code.'
+          : 'A code signs you in or creates your account.'
+      }
       onBack={navigation.goBack}
     >
       <SegmentedSwitch

@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/atoms';
 import { InlineError, LabeledBar } from '../../../components/molecules';
 import { EntryLayout } from '../../../components/templates';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useGetProfileQuery, useUpdateProfileMutation } from '../../../store/api/accountApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { signOut } from '../../../store/session/sessionThunks';
+import { DoubleTapGuard } from '../../Cards/FlashcardDeck/components/DoubleTapGuard';
 import { DisplayNameField } from '../../shared/profileFields/DisplayNameField';
 import { ExamDateField } from '../../shared/profileFields/ExamDateField';
 import { ReminderFields } from '../../shared/profileFields/ReminderFields';
@@ -17,16 +19,16 @@ import { TargetAreasField } from '../../shared/profileFields/TargetAreasField';
 const STEPS = [
   {
     title: 'About you',
-    subtitle: 'Three quick steps and you are in.',
+    subtitle: "Three quick steps and you're in.",
     getError: ({ displayName }: EditableProfile) => getDisplayNameError(displayName),
   },
   {
     title: 'Your tests',
-    subtitle: 'All eight stay open. These go on your Home.',
+    subtitle: 'Pick the ones to track. All eight stay open.',
     getError: ({ targetAreas }: EditableProfile) => getTargetAreasError(targetAreas),
   },
   {
-    title: 'Your plan',
+    title: 'Your schedule',
     subtitle: 'Both are optional. Change them in Settings.',
     getError: () => null,
   },
@@ -41,6 +43,8 @@ export function StudySetupScreen(): ReactElement | null {
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const save = useAsyncAction(() => updateProfile(changes).unwrap());
   const leave = useAsyncAction(() => dispatch(signOut()));
+  const handleBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useAndroidBack(handleBack);
 
   const step = STEPS[stepIndex];
   if (!profile || !step) return null;
@@ -64,13 +68,15 @@ export function StudySetupScreen(): ReactElement | null {
   const footer = (
     <>
       {save.error && <InlineError message={save.error.message} />}
-      <Button
-        label={isLastStep ? finishLabel : 'Continue'}
-        variant="strong"
-        shape="capsule"
-        isLoading={save.isPending}
-        onPress={handleContinue}
-      />
+      <DoubleTapGuard>
+        <Button
+          label={isLastStep ? finishLabel : 'Continue'}
+          variant="strong"
+          shape="capsule"
+          isLoading={save.isPending}
+          onPress={handleContinue}
+        />
+      </DoubleTapGuard>
     </>
   );
   return (
@@ -79,7 +85,7 @@ export function StudySetupScreen(): ReactElement | null {
       title={step.title}
       subtitle={step.subtitle}
       footer={footer}
-      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+      onBack={handleBack}
     >
       <LabeledBar
         label="Setup"
