@@ -1,8 +1,9 @@
 import type { Question } from '@droplight/core/contract/questions';
 import { isCorrectChoice } from '@droplight/core/rules/marking';
 import { memo, type ReactElement } from 'react';
-import { AppText, Card, Row, Tag } from '../../components/atoms';
+import { AppText, Card, Column, Row, Tag } from '../../components/atoms';
 import { AnswerChoices, QuestionStem } from '../../components/organisms';
+import { useFocusArea } from '../../hooks/useAreas';
 import { QuestionReview } from './QuestionReview';
 
 interface ReviewCardProps {
@@ -20,19 +21,23 @@ export const ReviewCard = memo(function ReviewCard({
   isFlagged,
 }: ReviewCardProps): ReactElement {
   const title = `Question ${questionNumber}`;
+  const focusArea = useFocusArea(question.focusAreaId);
   return (
     <Card role="article" aria-label={title}>
-      <Row gap={6}>
-        <AppText role="heading" variant="label" isFlexible>
-          {title}
-        </AppText>
-        {isFlagged && <Tag label="Flagged" tone="warning" icon="flag" />}
-        {isCorrectChoice(question, chosenIndex) ? (
-          <Tag label="Right" tone="success" icon="check" />
-        ) : (
-          <Tag label={chosenIndex === null ? 'Blank' : 'Wrong'} tone="danger" icon="close" />
-        )}
-      </Row>
+      <Column gap={2}>
+        <Row gap={6}>
+          <AppText role="heading" variant="label" isFlexible>
+            {title}
+          </AppText>
+          {isFlagged && <Tag label="Flagged" tone="warning" icon="flag" />}
+          {isCorrectChoice(question, chosenIndex) ? (
+            <Tag label="Right" tone="success" icon="check" />
+          ) : (
+            <Tag label={chosenIndex === null ? 'Blank' : 'Wrong'} tone="danger" icon="close" />
+          )}
+        </Row>
+        {focusArea && <AppText variant="caption">{focusArea.name}</AppText>}
+      </Column>
       <QuestionStem question={question} />
       <AnswerChoices
         options={question.options}

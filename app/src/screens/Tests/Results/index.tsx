@@ -6,6 +6,7 @@ import { testsApi, useGetAttemptQuery } from '../../../store/api/testsApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsWritePending } from '../../../store/queue/queueSlice';
 import type { RootState } from '../../../store/types';
+import { DoubleTapGuard } from '../../Cards/FlashcardDeck/components/DoubleTapGuard';
 import { PendingResult } from './components/PendingResult';
 import { ResultActions } from './components/ResultActions';
 import { ReviewList } from './components/ReviewList';
@@ -25,8 +26,13 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const header = <TitleBar title="Results" closeLabel="Close results" onBack={navigation.goBack} />;
 
   if (attempt?.status === 'submitted') {
+    const footer = (
+      <DoubleTapGuard>
+        <ResultActions attempt={attempt} />
+      </DoubleTapGuard>
+    );
     return (
-      <ScreenLayout header={header} footer={<ResultActions attempt={attempt} />}>
+      <ScreenLayout header={header} footer={footer}>
         <ReviewList attempt={attempt} />
       </ScreenLayout>
     );

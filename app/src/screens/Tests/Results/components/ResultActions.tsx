@@ -1,14 +1,22 @@
 import type { SubmittedAttempt } from '@droplight/core/contract/attempts';
 import type { ReactElement } from 'react';
-import { Button, Row } from '../../../../components/atoms';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Row } from '../../../../components/atoms';
 import { useStackNavigation } from '../../../../hooks/useStackNavigation';
+import { useGetQuestionHistoryQuery } from '../../../../store/api/testsApi';
 import { useTestLauncher } from '../../../shared/tests/useTestLauncher';
 
 export function ResultActions({ attempt }: { attempt: SubmittedAttempt }): ReactElement {
-  const { areaCode, kind, target } = attempt;
+  const { areaCode, kind, target, answers } = attempt;
   const navigation = useStackNavigation();
   const launcher = useTestLauncher('replace');
-  const hasMisses = attempt.answers.some(({ correct }) => !correct);
+  const { data: history } = useGetQuestionHistoryQuery(areaCode);
+  // Other attempts add and clear misses, so the area's current list takes precedence.
+  const hasMisses = history
+    ? history.missedIds.length > 0
+    : answers.some(({ correct }) => !correct);
+  const canRetake = target?.type !== 'missed' || hasMisses;
+  const offersFullTest = kind === 'warmup' || !canRetake;
 
   function handleRetake(): void {
     if (kind === 'full') launcher.requestFullTest(areaCode);
@@ -16,37 +24,47 @@ export function ResultActions({ attempt }: { attempt: SubmittedAttempt }): React
   }
 
   return (
-    <>
-      {(hasMisses || kind === 'warmup') && (
-        <Row gap={8}>
+    <Column gap={8}>
+      {(hasMisses || offersFullTest) && (
+        <Row gap={8} align="stretch">
           {hasMisses && (
             <Button
               label="Fix my misses"
-              isFlexible
+              style={styles.action}
               onPress={() => launcher.startPractice(areaCode, { type: 'missed' })}
             />
           )}
-          {kind === 'warmup' && (
+          {offersFullTest && (
             <Button
               label="Start full test"
-              variant="strong"
-              isFlexible
+              variant={hasMisses ? 'neutral' : 'primary'}
+              style={styles.action}
               onPress={() => launcher.requestFullTest(areaCode)}
             />
           )}
         </Row>
       )}
-      <Row gap={8}>
+      <Row gap={8} align="stretch">
         <Button
           label="Analysis"
           variant="neutral"
           icon="chart"
-          isFlexible
+          style={styles.action}
           onPress={() => navigation.navigate('FocusAnalysis', { areaCode })}
         />
-        <Button label="Retake" variant="neutral" icon="refresh" isFlexible onPress={handleRetake} />
+        {canRetake && (
+          <Button
+            label="Retake"
+            variant="neutral"
+            icon="refresh"
+            style={styles.action}
+            onPress={handleRetake}
+          />
+        )}
       </Row>
       {launcher.dialog}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

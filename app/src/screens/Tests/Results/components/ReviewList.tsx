@@ -1,9 +1,10 @@
 import type { SubmittedAttempt } from '@droplight/core/contract/attempts';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Column } from '../../../../components/atoms';
 import { EmptyState, SectionHeading, SegmentedSwitch } from '../../../../components/molecules';
 import { SCREEN_CONTENT_STYLE } from '../../../../components/templates';
+import { GUTTER } from '../../../../theme';
 import { ReviewCard } from '../../../shared/ReviewCard';
 import { BreakdownCards } from './BreakdownCards';
 import { PaceCard } from './PaceCard';
@@ -13,6 +14,8 @@ type ReviewFilter = 'all' | 'wrong' | 'flagged';
 
 export function ReviewList({ attempt }: { attempt: SubmittedAttempt }): ReactElement {
   const [filter, setFilter] = useState<ReviewFilter>('all');
+  const listRef = useRef<FlatList>(null);
+  const summaryHeightRef = useRef(0);
   const items = attempt.questions.flatMap((question, index) => {
     const answer = attempt.answers[index];
     return answer ? [{ question, answer, questionNumber: index + 1 }] : [];
@@ -28,8 +31,14 @@ export function ReviewList({ attempt }: { attempt: SubmittedAttempt }): ReactEle
     { value: 'flagged', label: `Flagged ${itemsByFilter.flagged.length}` },
   ];
 
+  function scrollToMisses(): void {
+    setFilter('wrong');
+    listRef.current?.scrollToOffset({ offset: GUTTER + summaryHeightRef.current });
+  }
+
   return (
     <FlatList
+      ref={listRef}
       data={itemsByFilter[filter]}
       keyExtractor={({ question }) => question.id}
       initialNumToRender={1}
@@ -37,9 +46,16 @@ export function ReviewList({ attempt }: { attempt: SubmittedAttempt }): ReactEle
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListHeaderComponent={
         <Column gap={12}>
-          <ScoreCard attempt={attempt} />
-          <BreakdownCards attempt={attempt} />
-          <PaceCard attempt={attempt} />
+          <Column
+            gap={12}
+            onLayout={({ nativeEvent }) => {
+              summaryHeightRef.current = nativeEvent.layout.height;
+            }}
+          >
+            <ScoreCard attempt={attempt} onReviewMisses={scrollToMisses} />
+            <BreakdownCards attempt={attempt} />
+            <PaceCard attempt={attempt} />
+          </Column>
           <SectionHeading title="Review" />
           <SegmentedSwitch
             label="Review filter"

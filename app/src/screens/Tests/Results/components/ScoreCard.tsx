@@ -3,14 +3,29 @@ import { countWhere } from '@droplight/core/rules/collections';
 import { PASS_THRESHOLD_PCT, scoreAnswers } from '@droplight/core/rules/marking';
 import { formatCount } from '@droplight/core/rules/text';
 import type { ReactElement } from 'react';
-import { AppText, Card, Column, Divider, Row, ScoreRing, Tag } from '../../../../components/atoms';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  Divider,
+  Row,
+  ScoreRing,
+  Tag,
+} from '../../../../components/atoms';
 import { formatAttemptTitle } from '../../../../formatting/attempts';
 
-export function ScoreCard({ attempt }: { attempt: SubmittedAttempt }): ReactElement {
+interface ScoreCardProps {
+  attempt: SubmittedAttempt;
+  onReviewMisses: () => void;
+}
+
+export function ScoreCard({ attempt, onReviewMisses }: ScoreCardProps): ReactElement {
   const { scorePct, correctCount, totalCount, isPassed, shortfallCount } = scoreAnswers(
     attempt.answers,
   );
   const blankCount = countWhere(attempt.answers, ({ chosenIndex }) => chosenIndex === null);
+  const missedCount = totalCount - correctCount;
   return (
     <Card>
       <Row gap={16}>
@@ -35,6 +50,11 @@ export function ScoreCard({ attempt }: { attempt: SubmittedAttempt }): ReactElem
               ? `You cleared the ${PASS_THRESHOLD_PCT}% target.`
               : `${shortfallCount} more right would have passed.`}
           </AppText>
+          {attempt.target?.type === 'missed' && correctCount > 0 && (
+            <AppText variant="captionStrong" color="success">
+              {`${formatCount(correctCount, 'miss', 'misses')} fixed`}
+            </AppText>
+          )}
           {blankCount > 0 && (
             <AppText
               variant="captionStrong"
@@ -43,8 +63,17 @@ export function ScoreCard({ attempt }: { attempt: SubmittedAttempt }): ReactElem
           )}
         </Column>
       </Row>
-      <Divider />
-      <AppText variant="caption">{`${PASS_THRESHOLD_PCT}% is this app's target. ASE sets its own passing mark for each test.`}</AppText>
+      {missedCount > 0 ? (
+        <Button
+          label={`See why I missed ${missedCount}`}
+          variant="neutral"
+          trailingIcon="chevronDown"
+          onPress={onReviewMisses}
+        />
+      ) : (
+        <Divider />
+      )}
+      <AppText variant="caption">{`${PASS_THRESHOLD_PCT}% is this app's target, the line on each bar. ASE sets its own passing mark for each test.`}</AppText>
     </Card>
   );
 }
