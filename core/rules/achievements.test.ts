@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { listAchievements, listNewlyEarned, listQualifiedAchievementIds } from './achievements.ts';
+import {
+  listAchievements,
+  listNewlyEarned,
+  listQualifiedAchievementIds,
+  tracksPersonalBest,
+} from './achievements.ts';
 
 const SINCE = new Date('2027-05-10T12:00:00.000Z');
 const UNEARNED = { id: 'first_test', earnedAt: null };
@@ -25,4 +30,8 @@ test('an achievement that the previous list had is not new', () => {
 
 test('an achievement earned before the cutoff is not new', () => {
   expect(listNewlyEarned([UNEARNED], [OLD], SINCE)).toEqual([]);
+});
+
+test('a streak tracks a personal best, and a test count does not', () => {
+  expect(['streak_3', 'tests_25'].map(tracksPersonalBest)).toEqual([true, false]);
 });

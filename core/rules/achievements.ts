@@ -52,6 +52,19 @@ const DEFINITIONS = [
 
 export type AchievementId = (typeof DEFINITIONS)[number][0];
 
+const PERSONAL_BEST_METRICS: readonly (keyof AchievementMetrics)[] = [
+  'bestFullScorePct',
+  'bestStreak',
+  'bestCaseGrade',
+];
+
+/** Returns true if the achievement's progress is a maximum and not a running total. */
+export function tracksPersonalBest(achievementId: string): boolean {
+  return DEFINITIONS.some(
+    ([id, metric]) => id === achievementId && PERSONAL_BEST_METRICS.includes(metric),
+  );
+}
+
 export function listQualifiedAchievementIds(metrics: AchievementMetrics): AchievementId[] {
   return DEFINITIONS.filter(([, metric, goalCount]) => metrics[metric] >= goalCount).map(
     ([id]) => id,

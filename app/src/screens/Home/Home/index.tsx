@@ -43,7 +43,7 @@ export function HomeScreen(): ReactElement | null {
       </QueryView>
       <SectionHeading title="Ways to study" />
       <ShortcutGrid />
-      <PlanRow />
+      <PlanRow targetAreas={targetAreas} />
     </TabLayout>
   );
 }

@@ -12,7 +12,7 @@ import { useGetAnalysisQuery } from '../../../store/api/testsApi';
 import { RecommendationRow } from '../../shared/RecommendationRow';
 import { AreaAccuracyCard } from './components/AreaAccuracyCard';
 
-const METHOD_NOTE = `Your last ${ACCURACY_WINDOW_DAYS} days. Weak means under ${PASS_THRESHOLD_PCT}% after at least ${MIN_ATTEMPTS_FOR_WEAK} answers.`;
+const METHOD_NOTE = `Your last ${ACCURACY_WINDOW_DAYS} days, not counting blanks. Weak means under ${PASS_THRESHOLD_PCT}% after at least ${MIN_ATTEMPTS_FOR_WEAK} answers.`;
 
 /** Puts the requested area first, then areas with answers, each group in A1 to A8 order. */
 function sortAreas(areas: AreaAccuracy[], requestedCode: AreaCode | undefined): AreaAccuracy[] {
@@ -56,11 +56,11 @@ export function FocusAnalysisScreen({
                 ))}
                 <SectionHeading title="Accuracy by area" />
                 <AppText variant="caption">{METHOD_NOTE}</AppText>
-                {sortAreas(areas, route.params?.areaCode).map((accuracy) => (
+                {sortAreas(areas, route.params?.areaCode).map((accuracy, index) => (
                   <AreaAccuracyCard
                     key={accuracy.areaCode}
                     accuracy={accuracy}
-                    isInitiallyExpanded={accuracy.areaCode === route.params?.areaCode}
+                    isInitiallyExpanded={index === 0}
                   />
                 ))}
               </>

@@ -1,10 +1,7 @@
 import type { AreaProgress } from '@droplight/core/contract/progress';
 import { calculatePercent } from '@droplight/core/rules/marking';
-import {
-  calculateCardPoints,
-  CARD_WEIGHT_PCT,
-  TEST_WEIGHT_PCT,
-} from '@droplight/core/rules/readiness';
+import { calculateCardPoints, CARD_WEIGHT_PCT } from '@droplight/core/rules/readiness';
+import { formatCount } from '@droplight/core/rules/text';
 import type { ReactElement } from 'react';
 import { AppText, Button, Column, Row, ScoreRing } from '../../../../components/atoms';
 import { LabeledBar } from '../../../../components/molecules';
@@ -18,8 +15,8 @@ function formatBasis(area: AreaProgress): string {
   if (scores.length === 0) return 'Warm up, then take a full test to get your number.';
   if (readinessPct === null) return 'Take a full test to get your number.';
   const cardPoints = calculateCardPoints(masteredCardCount, cardCount);
-  const subject = fullTestCount === 1 ? 'full test gives' : `last ${fullTestCount} full tests give`;
-  return `Your ${subject} ${readinessPct - cardPoints} of ${TEST_WEIGHT_PCT} points. Cards give ${cardPoints} of ${CARD_WEIGHT_PCT}.`;
+  const testSource = fullTestCount === 1 ? 'full test' : `last ${fullTestCount} full tests`;
+  return `${formatCount(readinessPct - cardPoints, 'point')} from your ${testSource}, plus ${cardPoints} from cards. Cards can add up to ${CARD_WEIGHT_PCT}.`;
 }
 
 /** One area's readiness, its two parts, and the action that raises each part. */

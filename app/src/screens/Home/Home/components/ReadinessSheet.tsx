@@ -17,11 +17,11 @@ export function ReadinessSheet({ onClose }: { onClose: () => void }): ReactEleme
       onClose={onClose}
       footer={<Button label="Got it" variant="strong" onPress={onClose} />}
     >
-      <InsetPanel title={`Test average · ${TEST_WEIGHT_PCT}%`}>
+      <InsetPanel title={`Test average · up to ${TEST_WEIGHT_PCT} points`}>
         <AppText>{`The average of your last ${READINESS_TEST_COUNT} full tests in the area. One is enough to start. Warm-ups don't count.`}</AppText>
       </InsetPanel>
-      <InsetPanel title={`Cards learned · ${CARD_WEIGHT_PCT}%`}>
-        <AppText>{`The share of the area's flashcards in box ${MIN_MASTERED_BOX} or higher. Each right answer moves a card up one box.`}</AppText>
+      <InsetPanel title={`Cards learned · up to ${CARD_WEIGHT_PCT} points`}>
+        <AppText>{`A flashcard counts once it reaches box ${MIN_MASTERED_BOX}. That takes ${MIN_MASTERED_BOX - 1} right answers in a row.`}</AppText>
       </InsetPanel>
       <AppText variant="caption">{`Tests alone can take you to ${TEST_WEIGHT_PCT}%. Readiness guides your study; it doesn't predict your exam score.`}</AppText>
     </BottomSheet>

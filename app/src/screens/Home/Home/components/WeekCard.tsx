@@ -36,7 +36,7 @@ function TotalsStrip({ progress }: { progress: Progress }): ReactElement {
   const { totals, achievements } = progress;
   const figures = [
     { label: 'Tests', value: totals.attemptCount.toLocaleString('en-US') },
-    { label: 'Reviews', value: totals.cardReviewCount.toLocaleString('en-US') },
+    { label: 'Cards', value: totals.cardReviewCount.toLocaleString('en-US') },
     { label: 'Badges', value: `${listEarned(achievements).length}/${achievements.length}` },
   ];
   return (

@@ -1,4 +1,5 @@
 import type { Achievement } from '@droplight/core/contract/progress';
+import { tracksPersonalBest } from '@droplight/core/rules/achievements';
 import { calculatePercent } from '@droplight/core/rules/marking';
 import type { ReactElement } from 'react';
 import { AppText, Button, Column, Tag } from '../../../../components/atoms';
@@ -38,7 +39,7 @@ export function AchievementSheet({
       </Column>
       {earnedAt === null && (
         <LabeledBar
-          label="So far"
+          label={tracksPersonalBest(achievement.id) ? 'Your best so far' : 'So far'}
           valueText={`${currentCount} of ${goalCount}`}
           percent={calculatePercent(currentCount, goalCount)}
         />

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../../components/molecules';
 import { useArea } from '../../../../hooks/useAreas';
 import { useInk } from '../../../../theme';
 import { useTestLauncher } from '../../../shared/tests/useTestLauncher';
+import { formatFullTestTrend } from '../formatFullTestTrend';
 import { ScoreChart } from './ScoreChart';
 
 function ChartLegend({ areaCode }: { areaCode: AreaCode }): ReactElement {
@@ -19,7 +20,7 @@ function ChartLegend({ areaCode }: { areaCode: AreaCode }): ReactElement {
       </Row>
       <Row gap={6}>
         <View style={[styles.practiceMarker, { borderColor: ink }]} />
-        <AppText variant="caption">Warm-up or targeted</AppText>
+        <AppText variant="caption">Short practice test</AppText>
       </Row>
     </Row>
   );
@@ -29,9 +30,8 @@ export function ScoreTrend({ area }: { area: AreaProgress }): ReactElement {
   const { areaCode, scores } = area;
   const areaName = useArea(areaCode)?.name;
   const { startPractice } = useTestLauncher();
-  const latest = scores.at(-1);
 
-  if (!latest) {
+  if (scores.length === 0) {
     return (
       <EmptyState
         icon={areaCode}
@@ -49,7 +49,7 @@ export function ScoreTrend({ area }: { area: AreaProgress }): ReactElement {
     <Column gap={8}>
       <Column gap={2}>
         <AppText variant="strong">{`${areaCode} · ${areaName}`}</AppText>
-        <AppText variant="caption">{`Latest score: ${latest.scorePct}%`}</AppText>
+        <AppText variant="caption">{formatFullTestTrend(scores)}</AppText>
       </Column>
       <ScoreChart areaCode={areaCode} scores={scores} />
       <ChartLegend areaCode={areaCode} />
