@@ -1,59 +1,71 @@
 import type { ReasonVerdict } from '../contract/grading.ts';
 import { scoreEfficiency } from './efficiencyLedger.ts';
+import { uncapitalizeText } from './feedbackPhrases.ts';
+import { createRemark, selectRemarks, type Remark } from './feedbackRemarks.ts';
 import { describeOutcome } from './outcomeFeedback.ts';
 import { describeReasons } from './reasonFeedback.ts';
-import { describeHazards, describeRoute, findWorstHazardStep } from './routeFeedback.ts';
+import { describeRoute, listUnneededSteps } from './routeFeedback.ts';
 import type { RunReview, StepPurpose } from './runReview.ts';
+import { describeHazards, findWorstHazardStep } from './safetyFeedback.ts';
 
-/** In order of priority. */
-const HABITS_BY_PURPOSE: readonly (readonly [StepPurpose, string])[] = [
-  ['part_swap', 'make a part fail a test before you replace it'],
-  ['irrelevant', 'before you pick up a tool, ask which suspect the result could rule out'],
-  ['after_proof', 'once a finding proves the cause, stop testing and make the call'],
-  ['redundant', 'cross suspects off as you go, and test only the ones still standing'],
-];
+const HABITS_BY_PURPOSE: Partial<Record<StepPurpose, string>> = {
+  part_swap: 'make a part fail a test before you replace it',
+  irrelevant: 'ask which suspect a test could rule out before you pick up the tool',
+  after_proof: 'stop testing and make the call as soon as you have proof',
+  redundant: 'cross suspects off as you go, and test only the ones still standing',
+};
 
-/** Returns the advice for the run's most serious fault, or null for a perfect run. */
-function chooseHabit(review: RunReview, verdicts: readonly ReasonVerdict[]): string | null {
+/** Returns the advice for the run's most serious fault, or undefined for a perfect run. */
+function chooseHabit(review: RunReview, verdicts: readonly ReasonVerdict[]): string | undefined {
   const hazardStep = findWorstHazardStep(review);
   if (hazardStep) {
     return hazardStep.skippedPrecautionIds.length > 0
-      ? 'make the job safe before you put your hands on it'
-      : 'if a shortcut can hurt you or the vehicle, find another way to test';
+      ? 'ask what could go wrong before you put your hands on the job'
+      : 'pass up any shortcut that can hurt you or the vehicle';
   }
-  if (!review.provingStep)
-    return 'keep testing until a finding confirms one suspect or rules out all the rest';
+  if (!review.provingStep) return 'keep testing until only one suspect is left';
   if (!review.isCorrect) return 'read back through your findings before you name the cause';
 
-  const purposeHabit = HABITS_BY_PURPOSE.find(([purpose]) =>
-    review.steps.some((step) => step.purpose === purpose),
-  );
-  if (purposeHabit) return purposeHabit[1];
+  const [unneededStep] = listUnneededSteps(review);
+  if (unneededStep) return HABITS_BY_PURPOSE[unneededStep.purpose];
   if (verdicts.some(({ verdict }) => verdict !== 'credited')) {
-    return 'for every step, write down what it checks and what the result would tell you';
+    return 'write down what each step is for and what the result would tell you';
   }
   const isSlow = scoreEfficiency(review).some(({ points }) => points < 0);
-  return isSlow ? 'go first to the test that the symptoms point at most strongly' : null;
+  return isSlow ? 'go first to the test that the symptoms point at most strongly' : undefined;
 }
 
-function describeTakeaway(review: RunReview, verdicts: readonly ReasonVerdict[]): string[] {
+function describeTakeaway(review: RunReview, verdicts: readonly ReasonVerdict[]): Remark[] {
+  const { lesson } = review.scenario;
   const habit = chooseHabit(review, verdicts);
+  if (!habit) {
+    return [
+      createRemark(
+        'required',
+        "I wouldn't change a thing.",
+        `Just remember: ${uncapitalizeText(lesson)}`,
+      ),
+    ];
+  }
   return [
-    habit ? `One habit to change: ${habit}.` : 'I wouldn’t change a thing.',
-    `Take this to the next job: ${review.scenario.lesson}`,
+    createRemark('required', `Next time, ${habit}.`),
+    createRemark('medium', `And remember: ${uncapitalizeText(lesson)}`),
   ];
 }
 
 /** Writes the debrief of a run as paragraphs separated by a blank line. */
 export function composeFeedback(review: RunReview, verdicts: readonly ReasonVerdict[]): string {
-  return [
+  const paragraphs = [
     describeOutcome(review),
     describeHazards(review),
     describeRoute(review),
     describeReasons(review, verdicts),
     describeTakeaway(review, verdicts),
-  ]
-    .filter((sentences) => sentences.length > 0)
-    .map((sentences) => sentences.join(' '))
+  ];
+  const selectedRemarks = selectRemarks(paragraphs.flat());
+  return paragraphs
+    .map((remarks) => remarks.filter((remark) => selectedRemarks.has(remark)))
+    .filter((remarks) => remarks.length > 0)
+    .map((remarks) => remarks.map(({ text }) => text).join(' '))
     .join('\n\n');
 }

@@ -1,84 +1,102 @@
-import { capitalizeText, nameStep, quoteAll, quoteText } from './gradeWording.ts';
-import type { ReviewedStep, RunReview } from './runReview.ts';
+import type { AuthoredStep } from '../authoring/scenarioSchema.ts';
+import { formatAction, formatCause, formatStepNumber, spellNumber } from './feedbackPhrases.ts';
+import { createRemark, type Remark } from './feedbackRemarks.ts';
+import { isSoundChoice, type ReviewedStep, type RunReview } from './runReview.ts';
 
-const MAX_LISTED_RIVALS = 2;
+const MAX_NAMED_RIVALS = 2;
 
-/** Names a test that was not run and would have advanced the proof. */
-function suggestNextTest({ scenario, steps, expertPath, openRivals }: RunReview): string[] {
+function describeProvedCause({ chosenCause, steps }: RunReview): string {
+  const verdict = `You put it down to ${formatCause(chosenCause)}, and that is the right call`;
+  if (steps.some(({ hazard }) => hazard)) return `${verdict}. I just don't like how you got there.`;
+  return steps.every(isSoundChoice) ? `Nice work. ${verdict}.` : `${verdict}.`;
+}
+
+function describeUnprovedCause({ chosenCause, steps, openRivals }: RunReview): string {
+  const verdict = `You were right about ${formatCause(chosenCause)}`;
+  if (steps.length === 0) {
+    return `${verdict}, but you didn't run a single test, and I can't sell a repair on a guess.`;
+  }
+  const gap =
+    openRivals.length > MAX_NAMED_RIVALS
+      ? `You still had ${spellNumber(openRivals.length)} other suspects standing.`
+      : `It could still have been ${openRivals.map(formatCause).join(' or ')}.`;
+  return `${verdict}, but you called it before you had proof. ${gap}`;
+}
+
+function describeVerdict(review: RunReview): string {
+  const { scenario, chosenCause, isCorrect, provingStep } = review;
+  if (!isCorrect) {
+    return `This one would have come back. You blamed ${formatCause(chosenCause)}, but the trouble was ${formatCause(scenario.rootCause)}.`;
+  }
+  return provingStep ? describeProvedCause(review) : describeUnprovedCause(review);
+}
+
+function describeRefutation({ steps, chosenCause, isCorrect, provingStep }: RunReview): Remark[] {
+  if (isCorrect) return [];
+  if (steps.length === 0) return [createRemark('required', "You didn't run a single test.")];
+
+  const refutingStep = steps.find(({ eliminatedCauses }) => eliminatedCauses.includes(chosenCause));
+  if (!refutingStep) return [createRemark('high', 'Nothing you found had proved your answer.')];
+  if (refutingStep === provingStep) return [];
+  return [
+    createRemark(
+      'high',
+      `Your own finding at ${formatStepNumber(refutingStep)} ruled your answer out.`,
+      refutingStep.step.interpretation,
+    ),
+  ];
+}
+
+function describeProof(provingStep: ReviewedStep): Remark[] {
+  const { step } = provingStep;
+  const conclusion = step.confirms.length > 0 ? [] : ['That left one suspect standing.'];
+  return [
+    createRemark(
+      'required',
+      `You had enough evidence at ${formatStepNumber(provingStep)}, when you chose to ${formatAction(step)}.`,
+    ),
+    createRemark('medium', step.interpretation, ...conclusion),
+  ];
+}
+
+function wouldProveCause(
+  { confirms, rulesOut }: AuthoredStep,
+  openRivals: readonly string[],
+): boolean {
+  return confirms.length > 0 || openRivals.every((cause) => rulesOut.includes(cause));
+}
+
+/** Returns a test that was not run and would have advanced the proof, preferring the expert's. */
+export function findNextTest({
+  scenario,
+  steps,
+  expertPath,
+  openRivals,
+}: RunReview): AuthoredStep | undefined {
   const candidates = [...expertPath.map(({ step }) => step), ...scenario.steps].filter(
     (candidate) => candidate.ideas.length > 0 && !steps.some(({ step }) => step === candidate),
   );
-  const confirmingTest = candidates.find(({ confirms }) => confirms.length > 0);
-  if (confirmingTest)
-    return [`The test that would have settled it is ${quoteText(confirmingTest.label)}.`];
-  const narrowingTest = candidates.find(({ rulesOut }) =>
-    rulesOut.some((cause) => openRivals.includes(cause)),
+  return (
+    candidates.find((candidate) => wouldProveCause(candidate, openRivals)) ??
+    candidates.find(({ rulesOut }) => rulesOut.some((cause) => openRivals.includes(cause)))
   );
-  return narrowingTest ? [`My next test would have been ${quoteText(narrowingTest.label)}.`] : [];
 }
 
-function describeProvedCause({ scenario }: RunReview, provingStep: ReviewedStep): string[] {
-  const opening = `${quoteText(scenario.rootCause)} is the right call, and you proved it.`;
-  if (provingStep.step.confirms.length > 0) {
-    return [
-      opening,
-      `You had enough evidence at ${nameStep(provingStep)}.`,
-      provingStep.step.interpretation,
-    ];
-  }
+function suggestNextTest(review: RunReview): Remark[] {
+  const test = findNextTest(review);
+  if (!test) return [];
+  const goal = wouldProveCause(test, review.openRivals) ? 'To settle it' : 'To narrow it down';
+  const takenIds = review.steps.map(({ step }) => step.testId);
+  const isProtected = test.precautions.every((testId) => takenIds.includes(testId));
+  const preparation = isProtected ? '' : 'make the job safe, then ';
+  return [createRemark('required', `${goal}, I'd ${preparation}${formatAction(test)}.`)];
+}
+
+/** Returns the remarks about the cause that was named and the evidence for it. */
+export function describeOutcome(review: RunReview): Remark[] {
   return [
-    opening,
-    `You had enough evidence at ${nameStep(provingStep)}, which left no other suspect standing.`,
+    createRemark('required', describeVerdict(review)),
+    ...describeRefutation(review),
+    ...(review.provingStep ? describeProof(review.provingStep) : suggestNextTest(review)),
   ];
-}
-
-function describeUnprovedCause(review: RunReview): string[] {
-  const { scenario, steps, openRivals } = review;
-  const rootCause = quoteText(scenario.rootCause);
-  if (steps.length === 0) {
-    return [
-      `${rootCause} is right, but you named it without running a single test, and I can’t sell a repair on a guess.`,
-      ...suggestNextTest(review),
-    ];
-  }
-  const rivals =
-    openRivals.length > MAX_LISTED_RIVALS
-      ? `${openRivals.length} other suspects`
-      : quoteAll(openRivals);
-  return [
-    `${rootCause} is right, but you called it before you had proof: your findings still left ${rivals} open.`,
-    ...suggestNextTest(review),
-  ];
-}
-
-function describeWrongCause(review: RunReview): string[] {
-  const { scenario, steps, chosenCause, provingStep } = review;
-  const sentences = [
-    `This one would have come back: you named ${quoteText(chosenCause)}, and the cause was ${quoteText(scenario.rootCause)}.`,
-  ];
-  const refutingStep = steps.find(({ step }) => step.rulesOut.includes(chosenCause));
-  if (refutingStep && refutingStep !== provingStep) {
-    sentences.push(
-      `Your own ${nameStep(refutingStep)} had ruled your answer out.`,
-      refutingStep.step.interpretation,
-    );
-  }
-  if (provingStep) {
-    sentences.push(
-      `${capitalizeText(nameStep(provingStep))} gave you enough to get it right.`,
-      provingStep.step.interpretation,
-    );
-    return sentences;
-  }
-  if (steps.length === 0) sentences.push('You made the call without running a single test.');
-  else if (!refutingStep) sentences.push('Nothing you found had proved your answer.');
-  return [...sentences, ...suggestNextTest(review)];
-}
-
-/** Returns the sentences about the cause that was named and the evidence for it. */
-export function describeOutcome(review: RunReview): string[] {
-  if (!review.isCorrect) return describeWrongCause(review);
-  return review.provingStep
-    ? describeProvedCause(review, review.provingStep)
-    : describeUnprovedCause(review);
 }

@@ -1,5 +1,11 @@
 import type { ReasonVerdict } from '../contract/grading.ts';
-import { joinPhrases, nameStep, quoteReason, quoteText } from './gradeWording.ts';
+import {
+  formatStepNumber,
+  formatStepNumbers,
+  quoteReason,
+  uncapitalizeText,
+} from './feedbackPhrases.ts';
+import { createRemark, type Remark } from './feedbackRemarks.ts';
 import { isSoundChoice, type ReviewedStep, type RunReview } from './runReview.ts';
 
 /** Prefers the step that proved the cause, then one that narrowed it, then any worth running. */
@@ -15,58 +21,72 @@ function pickKeyStep(
   );
 }
 
-function describeCredited(review: RunReview, credited: readonly ReviewedStep[]): string[] {
+function describeCredited(
+  review: RunReview,
+  credited: readonly ReviewedStep[],
+  priority: Remark['priority'],
+): Remark[] {
   const keyStep = pickKeyStep(review, credited);
   if (!keyStep) return [];
-  const quotation = `step ${keyStep.index + 1}: ${quoteReason(keyStep.justification)}`;
-  return credited.length > 1 && credited.length === review.steps.length
-    ? [
-        `Every reason you wrote holds up. This is what I like to read on a repair order, from ${quotation}`,
-      ]
-    : [`You knew what you were after at ${quotation}`];
+  const opening =
+    credited.length > 1 && credited.length === review.steps.length
+      ? `Your reasons all hold up, and I liked this one from ${formatStepNumber(keyStep)}:`
+      : `You knew what you were after at ${formatStepNumber(keyStep)}:`;
+  return [createRemark(priority, opening, quoteReason(keyStep.justification))];
 }
 
 function describeUncredited(
   review: RunReview,
   uncredited: readonly ReviewedStep[],
   verdicts: readonly ReasonVerdict[],
-): string[] {
+): Remark[] {
   const keyStep = pickKeyStep(review, uncredited);
   if (!keyStep) return [];
-  const sentences = [
-    `At step ${keyStep.index + 1} you wrote ${quoteReason(keyStep.justification)}`,
-    keyStep.step.ideas.length > 0
-      ? `That doesn’t make the case for me. My own note would be: ${quoteText(keyStep.step.expertReason)}`
-      : 'Nothing on this job called for that step, however you put it.',
+  const remarks = [
+    createRemark(
+      'required',
+      `Your note at ${formatStepNumber(keyStep)} didn't convince me:`,
+      quoteReason(keyStep.justification),
+    ),
+    createRemark('high', "Here's how I see it.", keyStep.step.expertReason),
   ];
   const commonMistake = verdicts[keyStep.index]?.commonMistake;
-  if (commonMistake)
-    sentences.push(`A common mistake here is to think ${quoteText(commonMistake)}`);
-  return sentences;
+  if (commonMistake) {
+    remarks.push(
+      createRemark(
+        'low',
+        `A common mistake here is to think that ${uncapitalizeText(commonMistake)}`,
+      ),
+    );
+  }
+  return remarks;
 }
 
-function describeBlanks(review: RunReview, blanks: readonly ReviewedStep[]): string[] {
+function describeBlanks(review: RunReview, blanks: readonly ReviewedStep[]): Remark[] {
   const keyStep = pickKeyStep(review, blanks);
   if (!keyStep) return [];
   if (blanks.length < review.steps.length) {
-    const numbers = joinPhrases(blanks.map(({ index }) => String(index + 1)));
-    return [`You gave no reason for ${blanks.length === 1 ? 'step' : 'steps'} ${numbers}.`];
+    return [createRemark('high', `You gave me no reason for ${formatStepNumbers(blanks)}.`)];
   }
-  const opening = 'You wrote down no reasons, so I can’t tell what you were thinking.';
-  if (!isSoundChoice(keyStep)) return [opening];
-  return [
-    opening,
-    `For ${nameStep(keyStep)} my own note would be: ${quoteText(keyStep.step.expertReason)}`,
+  const remarks = [
+    createRemark('required', "You wrote down no reasons, so I can't tell what you were thinking."),
   ];
+  if (isSoundChoice(keyStep)) {
+    const opening = `Here's how I see ${formatStepNumber(keyStep)}.`;
+    remarks.push(createRemark('high', opening, keyStep.step.expertReason));
+  }
+  return remarks;
 }
 
-/** Returns the sentences about what the learner's own words got at or left out. */
-export function describeReasons(review: RunReview, verdicts: readonly ReasonVerdict[]): string[] {
+/** Returns the remarks about the learner's own words. One quotation is always required. */
+export function describeReasons(review: RunReview, verdicts: readonly ReasonVerdict[]): Remark[] {
   const selectSteps = (verdict: ReasonVerdict['verdict']): ReviewedStep[] =>
     review.steps.filter(({ index }) => verdicts[index]?.verdict === verdict);
+  const uncredited = selectSteps('not_credited');
+  const praisePriority = uncredited.length > 0 ? 'medium' : 'required';
   return [
-    ...describeCredited(review, selectSteps('credited')),
-    ...describeUncredited(review, selectSteps('not_credited'), verdicts),
+    ...describeCredited(review, selectSteps('credited'), praisePriority),
+    ...describeUncredited(review, uncredited, verdicts),
     ...describeBlanks(review, selectSteps('blank')),
   ];
 }

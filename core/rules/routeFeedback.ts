@@ -1,112 +1,132 @@
-import { isWastedStep } from './efficiencyLedger.ts';
 import {
-  capitalizeText,
-  nameStep,
-  nameSteps,
-  quoteAll,
-  quoteSkippedPrecautions,
-} from './gradeWording.ts';
-import { sumMinutes, type ReviewedStep, type RunReview } from './runReview.ts';
+  formatAction,
+  formatCause,
+  formatStepNumber,
+  formatStepNumbers,
+  spellNumber,
+} from './feedbackPhrases.ts';
+import { createRemark, type Remark } from './feedbackRemarks.ts';
+import { joinPhrases } from './gradeWording.ts';
+import { findNextTest } from './outcomeFeedback.ts';
+import { isSoundChoice, sumMinutes, type ReviewedStep, type RunReview } from './runReview.ts';
 import { formatCount } from './text.ts';
 
-const MAX_NAMED_STEPS = 2;
 const MAX_NAMED_CAUSES = 2;
-const ELIMINATION_PHRASES = ['was a good move: it ruled out', 'then cleared', 'took care of'];
 
-function describeElimination(reviewed: ReviewedStep, position: number): string {
-  const causes = reviewed.eliminatedCauses;
-  const suspects =
-    causes.length > MAX_NAMED_CAUSES ? `${causes.length} suspects at once` : quoteAll(causes);
-  return `${capitalizeText(nameStep(reviewed))} ${ELIMINATION_PHRASES[position]} ${suspects}.`;
+interface StepPraise {
+  reviewed: ReviewedStep;
+  text: string;
 }
 
-function praiseSteps({ steps, provingStep, chosenCause }: RunReview): string[] {
+function formatEliminatedCauses({ eliminatedCauses }: ReviewedStep): string {
+  return eliminatedCauses.length > MAX_NAMED_CAUSES
+    ? `${spellNumber(eliminatedCauses.length)} suspects at once`
+    : joinPhrases(eliminatedCauses.map(formatCause));
+}
+
+/** Returns praise for up to four steps, the most deserving first. */
+function listStepPraise({ steps, provingStep, chosenCause }: RunReview): StepPraise[] {
   // The paragraph on the outcome covers the steps that proved the cause or refuted the answer.
   const candidates = steps.filter(
     (reviewed) =>
-      !reviewed.hazard && reviewed !== provingStep && !reviewed.step.rulesOut.includes(chosenCause),
+      !reviewed.hazard &&
+      reviewed !== provingStep &&
+      !reviewed.eliminatedCauses.includes(chosenCause),
   );
-  const basics = candidates.filter(({ purpose }) => purpose === 'basic');
-  const eliminations = candidates.filter(({ purpose }) => purpose === 'separating');
-  const confirmation = candidates.find(({ purpose }) => purpose === 'confirmation');
-  const precautions = candidates.filter(({ step }) =>
-    steps.some((other) => other.step.precautions.includes(step.testId)),
-  );
+  const [firstTest, secondTest] = candidates.filter(({ purpose }) => purpose === 'separating');
+  const basicCheck = candidates.find(({ purpose }) => purpose === 'basic');
+  const precaution = candidates.filter(({ purpose }) => purpose === 'precaution').at(-1);
 
-  const sentences = eliminations.slice(0, ELIMINATION_PHRASES.length).map(describeElimination);
-  if (basics.length > 0) sentences.unshift(`You covered the basics with ${nameSteps(basics)}.`);
-  if (precautions.length > 0 && steps.every(({ hazard }) => !hazard)) {
-    sentences.push(`I’m glad you made the job safe with ${nameSteps(precautions)}.`);
+  const praise: StepPraise[] = [];
+  if (firstTest) {
+    const text = `At ${formatStepNumber(firstTest)} you were smart to ${formatAction(firstTest.step)}. That ruled out ${formatEliminatedCauses(firstTest)}.`;
+    praise.push({ reviewed: firstTest, text });
   }
-  if (confirmation) {
-    sentences.push(`Confirming the fault at ${nameStep(confirmation)} was time well spent.`);
+  if (precaution && steps.every(({ hazard }) => !hazard)) {
+    const text = `I was glad to see you ${formatAction(precaution.step)}.`;
+    praise.push({ reviewed: precaution, text });
   }
-  return sentences;
+  if (basicCheck) {
+    const opening = basicCheck.index === 0 ? 'It was a good start' : 'It made sense';
+    praise.push({ reviewed: basicCheck, text: `${opening} to ${formatAction(basicCheck.step)}.` });
+  }
+  if (secondTest) {
+    const text = `You crossed off ${formatEliminatedCauses(secondTest)} when you went on to ${formatAction(secondTest.step)}.`;
+    praise.push({ reviewed: secondTest, text });
+  }
+  return praise;
 }
 
-function describeWastedStep(reviewed: ReviewedStep): string {
-  const { minutes, expertReason, rulesOut } = reviewed.step;
-  const cost = `${capitalizeText(nameStep(reviewed))} cost you ${formatCount(minutes, 'minute')}`;
-  if (reviewed.purpose === 'after_proof') return `${cost} when you already had the evidence.`;
-  if (reviewed.purpose === 'redundant')
-    return `${cost}, and you had already ruled out ${quoteAll(rulesOut)}.`;
-  if (reviewed.purpose === 'part_swap') return `${cost} on a guess. ${expertReason}`;
-  return `${cost} and narrowed nothing. ${expertReason}`;
+/** Returns the praise in step order. A run with a hazard has no room to guarantee any. */
+function praiseSteps(review: RunReview): Remark[] {
+  const praise = listStepPraise(review);
+  const topPriority = review.steps.some(({ hazard }) => hazard) ? 'high' : 'required';
+  return [...praise]
+    .sort((a, b) => a.reviewed.index - b.reviewed.index)
+    .map((entry) => createRemark(entry === praise[0] ? topPriority : 'low', entry.text));
 }
 
-function describeWaste({ steps }: RunReview): string[] {
-  const wastedSteps = steps.filter(isWastedStep);
-  const [slowestStep] = [...wastedSteps].sort((a, b) => b.step.minutes - a.step.minutes);
-  if (!slowestStep) {
-    const lateSteps = steps.filter(({ purpose }) => purpose === 'after_proof');
-    return lateSteps.length > 0
-      ? [`The time for ${nameSteps(lateSteps)} was before the proof, not after it.`]
-      : [];
+function describeUnneededStep(reviewed: ReviewedStep): string {
+  const stepNumber = formatStepNumber(reviewed);
+  const action = formatAction(reviewed.step);
+  const minutes = formatCount(reviewed.step.minutes, 'minute');
+  switch (reviewed.purpose) {
+    case 'part_swap':
+      return `At ${stepNumber} you had no grounds to ${action}. That guess cost ${minutes}.`;
+    case 'after_proof':
+      return `By ${stepNumber} the proof was in, so there was no need to ${action}.`;
+    case 'redundant':
+      return `At ${stepNumber} you didn't need to ${action}. That was ${minutes} on something you'd already ruled out.`;
+    default:
+      return `At ${stepNumber} there was no call to ${action}. That burned ${minutes} and narrowed nothing.`;
   }
-  const others = wastedSteps.filter((step) => step !== slowestStep);
-  if (others.length === 0) return [describeWastedStep(slowestStep)];
-  const names =
-    others.length > MAX_NAMED_STEPS
-      ? `${others.length} more steps you didn’t need`
-      : nameSteps(others);
+}
+
+/** Returns the safe steps that were not worth running: part swaps first, then the slowest. */
+export function listUnneededSteps({ steps }: RunReview): ReviewedStep[] {
+  const unneededSteps = steps
+    .filter((reviewed) => !isSoundChoice(reviewed) && !reviewed.hazard)
+    .sort((a, b) => b.step.minutes - a.step.minutes);
   return [
-    describeWastedStep(slowestStep),
-    `You lost a further ${formatCount(sumMinutes(others), 'minute')} on ${names}.`,
+    ...unneededSteps.filter(({ purpose }) => purpose === 'part_swap'),
+    ...unneededSteps.filter(({ purpose }) => purpose !== 'part_swap'),
   ];
 }
 
-function compareMinutes({ steps, expertPath, provingStep, isCorrect }: RunReview): string[] {
+function describeUnneededSteps(review: RunReview): Remark[] {
+  const [worstStep, ...otherSteps] = listUnneededSteps(review);
+  if (!worstStep) return [];
+  const sentences = [describeUnneededStep(worstStep)];
+  if (otherSteps.length > 0) {
+    otherSteps.sort((a, b) => a.index - b.index);
+    sentences.push(`You could have done without ${formatStepNumbers(otherSteps)} as well.`);
+  }
+  return [createRemark('high', ...sentences)];
+}
+
+function compareMinutes({ steps, expertPath, provingStep, isCorrect }: RunReview): Remark[] {
   if (!provingStep || !isCorrect || steps.some(({ hazard }) => hazard)) return [];
   const [minutes, expertMinutes] = [sumMinutes(steps), sumMinutes(expertPath)];
-  const comparison =
-    minutes === expertMinutes ? ', the same as I would' : ` against my ${expertMinutes}`;
-  return [`In all you took ${formatCount(minutes, 'minute')}${comparison}.`];
-}
-
-/** Returns the sentences about the tests that were chosen and the time that they took. */
-export function describeRoute(review: RunReview): string[] {
-  return [...praiseSteps(review), ...describeWaste(review), ...compareMinutes(review)];
-}
-
-/** Returns the first dangerous step, else the first careless one. */
-export function findWorstHazardStep({ steps }: RunReview): ReviewedStep | undefined {
-  return (
-    steps.find(({ hazard }) => hazard?.severity === 'dangerous') ??
-    steps.find(({ hazard }) => hazard)
-  );
-}
-
-export function describeHazards(review: RunReview): string[] {
-  const worstStep = findWorstHazardStep(review);
-  if (!worstStep?.hazard) return [];
-  const sentences = [
-    worstStep.skippedPrecautionIds.length > 0
-      ? `I would have stopped you at ${nameStep(worstStep)}, because ${quoteSkippedPrecautions(review, worstStep)} must come first.`
-      : `I would have stopped you at ${nameStep(worstStep)}.`,
-    worstStep.hazard.description,
+  const comparison = minutes === expertMinutes ? ', same as me' : ` to my ${expertMinutes}`;
+  return [
+    createRemark('medium', `All told, you took ${formatCount(minutes, 'minute')}${comparison}.`),
   ];
-  if (worstStep.hazard.severity === 'dangerous') sentences.push('That alone fails the job.');
-  const otherSteps = review.steps.filter((step) => step.hazard && step !== worstStep);
-  if (otherSteps.length > 0) sentences.push(`You also took a risk at ${nameSteps(otherSteps)}.`);
-  return sentences;
+}
+
+function suggestFirstTest(review: RunReview): Remark[] {
+  const test = review.expertPath[0]?.step;
+  if (!test || test === findNextTest(review)) return [];
+  return [
+    createRemark(
+      'high',
+      `My first move would have been to ${formatAction(test)}.`,
+      test.expertReason,
+    ),
+  ];
+}
+
+/** Returns the remarks about the tests that were chosen and the time that they took. */
+export function describeRoute(review: RunReview): Remark[] {
+  if (review.steps.length === 0) return suggestFirstTest(review);
+  return [...praiseSteps(review), ...describeUnneededSteps(review), ...compareMinutes(review)];
 }

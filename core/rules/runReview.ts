@@ -1,4 +1,4 @@
-import type { AuthoredScenario } from '../authoring/scenarioSchema.ts';
+import type { AuthoredScenario, AuthoredStep } from '../authoring/scenarioSchema.ts';
 import { countWhere, sumBy } from './collections.ts';
 import { traceEvidence, type StepEvidence } from './scenarioEvidence.ts';
 
@@ -39,6 +39,13 @@ export function isSoundChoice({ purpose }: ReviewedStep): boolean {
 
 export function sumMinutes(steps: readonly StepEvidence[]): number {
   return sumBy(steps, ({ step }) => step.minutes);
+}
+
+export function listSkippedPrecautions(
+  { scenario }: RunReview,
+  { skippedPrecautionIds }: ReviewedStep,
+): AuthoredStep[] {
+  return scenario.steps.filter(({ testId }) => skippedPrecautionIds.includes(testId));
 }
 
 function classifyStep(evidence: StepEvidence, earlierSteps: readonly StepEvidence[]): StepPurpose {

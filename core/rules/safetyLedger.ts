@@ -1,8 +1,8 @@
 import type { Hazard } from '../authoring/scenarioSchema.ts';
-import { quoteSkippedPrecautions, quoteText } from './gradeWording.ts';
+import { quoteAll, quoteText } from './gradeWording.ts';
 import { clampDeductions, type LedgerEntry } from './ledgerPoints.ts';
 import { RUBRIC_WEIGHTS } from './rubric.ts';
-import type { ReviewedStep, RunReview } from './runReview.ts';
+import { listSkippedPrecautions, type ReviewedStep, type RunReview } from './runReview.ts';
 
 const HAZARD_POINTS: Record<Hazard['severity'], number> = {
   dangerous: -RUBRIC_WEIGHTS.safety,
@@ -10,12 +10,10 @@ const HAZARD_POINTS: Record<Hazard['severity'], number> = {
 };
 
 function chargeHazard(review: RunReview, reviewed: ReviewedStep): LedgerEntry[] {
-  const { hazard, step, index, skippedPrecautionIds } = reviewed;
+  const { hazard, step, index } = reviewed;
   if (!hazard) return [];
-  const condition =
-    skippedPrecautionIds.length > 0
-      ? ` without ${quoteSkippedPrecautions(review, reviewed)} first`
-      : '';
+  const skippedLabels = listSkippedPrecautions(review, reviewed).map(({ label }) => label);
+  const condition = skippedLabels.length > 0 ? ` without ${quoteAll(skippedLabels)} first` : '';
   const reason = `${quoteText(step.label)} was ${hazard.severity}${condition}. ${hazard.description}`;
   return [{ stepIndex: index, points: HAZARD_POINTS[hazard.severity], reason }];
 }

@@ -10,7 +10,7 @@ function describeJudge({ kind, model }: GradedRun['judge']): string {
     : `A language model on this service's own server (${model}) read your written reasons.`;
 }
 
-/** Emphasizes the quoted tests, causes and reasons, so that a long paragraph can be skimmed. */
+/** Emphasizes quotations, which are the learner's own words. */
 function Paragraph({ text }: { text: string }): ReactElement {
   return (
     <AppText>
