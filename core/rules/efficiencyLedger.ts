@@ -11,9 +11,12 @@ const WASTE_SCALE_EXPERT_MULTIPLE = 2;
 const MIN_WASTE_SCALE_MINUTES = 60;
 const MAX_SLOW_ROUTE_POINTS = 4;
 
-/** Basic checks are free whenever they are run. */
-export function isWastedStep(reviewed: ReviewedStep): boolean {
-  return !isSoundChoice(reviewed) && reviewed.step.role !== 'basic';
+/** Basic checks and the tests of the nearest expert path are free in any order. */
+function listWastedSteps({ steps, expertPath }: RunReview): ReviewedStep[] {
+  const expertTests = expertPath.map(({ step }) => step);
+  return steps
+    .filter((reviewed) => !isSoundChoice(reviewed))
+    .filter(({ step }) => step.role !== 'basic' && !expertTests.includes(step));
 }
 
 /**
@@ -72,7 +75,7 @@ export function scoreEfficiency(review: RunReview): LedgerEntry[] {
     `and the expert used ${sumMinutes(review.expertPath)}. Basic checks and precautions are free.`;
   return clampDeductions([
     { stepIndex: null, points: RUBRIC_WEIGHTS.efficiency, reason },
-    ...review.steps.filter(isWastedStep).map((step) => chargeWastedStep(step, scaleMinutes)),
+    ...listWastedSteps(review).map((step) => chargeWastedStep(step, scaleMinutes)),
     ...chargeSlowRoute(review, scaleMinutes),
   ]);
 }

@@ -74,6 +74,10 @@ describe('efficiency', () => {
     expect(scoreTests(['bulletins', ...EXPERT_PATH]).grade).toBe(100);
   });
 
+  test("the expert's tests in another order lose no efficiency", () => {
+    expect(scoreTests(['look', 'ground', 'battery']).rubric.efficiency).toBe(100);
+  });
+
   test('a valid route off the expert path loses at most 4 points', () => {
     expect(scoreTests(['disable', 'engine', 'feed', 'ground']).grade).toBeGreaterThanOrEqual(96);
   });
@@ -86,7 +90,7 @@ describe('efficiency', () => {
 
   test.each([
     [['battery', 'gravity', 'ground'], 'on something you had already ruled out'],
-    [['ground', 'battery'], 'after the cause was already proved'],
+    [['ground', 'gravity'], 'after the cause was already proved'],
     [['battery', 'swap', 'ground'], 'on a part that no test had condemned'],
   ])('the second step of %j is charged as time spent %s', (testIds, reason) => {
     const deductions = scoreTests(testIds).ledger.filter(({ points }) => points < 0);
