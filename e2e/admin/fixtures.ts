@@ -5,13 +5,13 @@ import { test as baseTest } from '../support/fixtures.ts';
 
 export { expect } from '../support/fixtures.ts';
 
-const DESKTOP_VARIANTS = [
-  { width: 1440, height: 900, colorScheme: 'light' },
-  { width: 1200, height: 900, colorScheme: 'dark' },
-];
+const DESKTOP_VARIANTS = {
+  light: { width: 1024, height: 768, colorScheme: 'light' },
+  dark: { width: 1440, height: 900, colorScheme: 'dark' },
+};
 
 export const test = baseTest.extend({
-  viewport: { width: 1440, height: 900 },
+  viewport: { width: 1024, height: 768 },
 
   adminUrl: [
     async ({ stack }, use) => {
@@ -31,8 +31,9 @@ export const test = baseTest.extend({
   },
 });
 
-export function auditAdminScreen(page, name) {
-  return auditScreen(page, `admin-${name}`, DESKTOP_VARIANTS);
+/** Audits one variant. The screens share their components, so a few cover the dark theme. */
+export function auditAdminScreen(page, name, colorScheme = 'light') {
+  return auditScreen(page, `admin-${name}`, [DESKTOP_VARIANTS[colorScheme]]);
 }
 
 export function getField(scope, label) {

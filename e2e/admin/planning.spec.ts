@@ -29,5 +29,5 @@ test('a case is scheduled as the Daily Diagnosis', async ({ page, editor, openAd
   await tapButton(page, 'Save day');
 
   await expect(getButton(page, `Mar 14, 2040 ${title}`)).toBeVisible();
-  await auditAdminScreen(page, 'calendar');
+  await auditAdminScreen(page, 'calendar', 'dark');
 });

@@ -35,10 +35,11 @@ test('a reported key is fixed and the report resolved', async ({
 
   await report.getByRole('link').click();
   await expect(getField(page, 'Focus area')).toHaveValue(/^A4\./);
+  await getField(page, `${reportedLetter} is the answer`).check();
+  await expect(getRegion(page, 'Preview')).not.toContainText(`Why not ${reportedLetter}`);
   await tapButton(page, 'Answers');
   await expect(getRegion(page, 'Answers')).toContainText('(key)');
   await auditAdminScreen(page, 'answers');
-  await getField(page, `${reportedLetter} is the answer`).check();
   await tapButton(page, 'Save');
   await expect(report).toContainText('Edited since');
   await tapButton(report, 'Resolve');
