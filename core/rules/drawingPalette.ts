@@ -9,5 +9,3 @@ export const DRAWING_PALETTE = {
   green: '#217F39',
   amber: '#A25F00',
 } as const;
-
-export type DrawingColorRole = keyof typeof DRAWING_PALETTE;

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionStrip } from '../components/molecules';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useAppSelector } from '../store/hooks';
 import { selectConnectionMessage } from '../store/selectConnectionMessage';
 import { selectAppStage } from '../store/session/selectAppStage';
@@ -17,9 +18,15 @@ export function AppShell(): ReactElement {
   const hasStrip = connectionMessage !== null;
 
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The strip already clears the status bar, and the keyboard covers the home indicator.
   const screenInsets = useMemo(
-    () => (hasStrip ? { ...insets, top: 0 } : insets),
-    [hasStrip, insets],
+    () => ({
+      ...insets,
+      top: hasStrip ? 0 : insets.top,
+      bottom: isKeyboardVisible ? 0 : insets.bottom,
+    }),
+    [hasStrip, insets, isKeyboardVisible],
   );
   const isTopEdgeDark = isDark || (!hasStrip && stage !== 'main');
 

@@ -51,6 +51,8 @@ export const RootRoutes = memo(function RootRoutes({ stage }: { stage: AppStage 
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'fade',
           animationDuration: 200,
+          // From iOS 26, the default lets a stray swipe anywhere close a test.
+          fullScreenGestureEnabled: false,
         }}
       >
         {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, component]) => (

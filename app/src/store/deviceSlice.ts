@@ -28,7 +28,7 @@ export function getServerNow(state: RootState): Date {
  * `serverTimeMs` is up to `maxDelayMs` old. An offset that such a delay explains is kept, so that a
  * slow reply does not set the clock back.
  */
-export function recordServerTime(serverTimeMs: number, maxDelayMs = 0): AppThunk {
+export function recordServerTime(serverTimeMs: number, maxDelayMs: number): AppThunk {
   return (dispatch, getState) => {
     const offsetMs = serverTimeMs - Date.now();
     const changeMs = offsetMs - getState().device.serverOffsetMs;

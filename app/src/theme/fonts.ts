@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const FONT_FAMILIES = {
   regular: 'BricolageGrotesque-Regular',
@@ -6,6 +6,15 @@ export const FONT_FAMILIES = {
   semiBold: 'BricolageGrotesque-SemiBold',
   bold: 'BricolageGrotesque-Bold',
   extraBold: 'BricolageGrotesque-ExtraBold',
+};
+
+/** Props for SVG text. Android selects the face by family alone; iOS also needs its weight. */
+export const SVG_FONTS = {
+  medium: {
+    fontFamily: FONT_FAMILIES.medium,
+    fontWeight: Platform.OS === 'ios' ? '500' : 'normal',
+  },
+  bold: { fontFamily: FONT_FAMILIES.bold, fontWeight: Platform.OS === 'ios' ? '700' : 'normal' },
 };
 
 export const TEXT_VARIANTS = {

@@ -4,7 +4,13 @@ import { DARK_SHADOWS, LIGHT_SHADOWS, type ThemeShadows } from './shadows';
 import { DARK_TONES, LIGHT_TONES, type Tone, type ToneName } from './tones';
 
 export { BRAND_COLORS } from './colors';
-export { FONT_FAMILIES, replaceMissingGlyphs, TEXT_VARIANTS, type TextVariant } from './fonts';
+export {
+  FONT_FAMILIES,
+  replaceMissingGlyphs,
+  SVG_FONTS,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from './fonts';
 export { CONTENT_COLUMN, GUTTER, MIN_TOUCH_TARGET, RADII, TAB_DOCK } from './layout';
 export { HAS_NATIVE_DRIVER } from './motion';
 export type { ToneName } from './tones';

@@ -4,6 +4,7 @@ export { BrandMark } from './BrandMark';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Divider } from './Divider';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { Column, Row } from './Flex';
 export { GhostBlock } from './GhostBlock';
 export { Icon } from './Icon';

@@ -9,7 +9,7 @@ import {
 import { AccessibilityInfo, Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
-import { createThemedStyles, HAS_NATIVE_DRIVER, RADII } from '../../theme';
+import { createThemedStyles, HAS_NATIVE_DRIVER, MIN_TOUCH_TARGET, RADII } from '../../theme';
 import { AppText } from '../atoms';
 
 interface Notice {
@@ -71,7 +71,7 @@ function NoticeBanner({
       style={[
         styles.banner,
         styles[notice.kind],
-        { top: insets.top + 10, opacity, transform: [{ translateY }] },
+        { top: insets.top + 6, opacity, transform: [{ translateY }] },
       ]}
     >
       <AppText variant="strong" color="white" align="center">
@@ -94,10 +94,10 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactElement 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   banner: {
     position: 'absolute',
-    left: 20,
-    right: 20,
-    paddingVertical: 14,
-    paddingHorizontal: 20,
+    // Leaves the header's Back and action buttons visible.
+    left: MIN_TOUCH_TARGET + 4,
+    right: MIN_TOUCH_TARGET + 4,
+    padding: 12,
     borderRadius: RADII.card,
     boxShadow: shadows.notice,
     pointerEvents: 'none',

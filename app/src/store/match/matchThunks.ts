@@ -1,3 +1,4 @@
+import { FORFEIT_TIMEOUT_MS } from '@droplight/core/rules/matchState';
 import { openMatchSocket, type MatchSocket } from '../../services/matchSocket';
 import { matchesApi } from '../api/matchesApi';
 import { recordServerTime } from '../deviceSlice';
@@ -20,7 +21,7 @@ export function connectMatchSocket(): AppThunk<MatchSocket> {
       http,
       getMatchId: () => selectMatch(getState())?.id,
       onMessage(message) {
-        dispatch(recordServerTime(message.serverTimeMs));
+        dispatch(recordServerTime(message.serverTimeMs, FORFEIT_TIMEOUT_MS));
         if (message.type === 'ready') dispatch(socketReady(message.match));
         else if (message.type !== 'heartbeat') dispatch(snapshotReceived(message.match));
       },

@@ -3,7 +3,7 @@ import { DRAWING_PALETTE } from '@droplight/core/rules/drawingPalette';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { FONT_FAMILIES, replaceMissingGlyphs, useAppTheme, type AppTheme } from '../../../theme';
+import { SVG_FONTS, replaceMissingGlyphs, useAppTheme, type AppTheme } from '../../../theme';
 
 function applyColors(svg: string, { colors, tones }: AppTheme): string {
   const themedColors: Record<string, string> = {
@@ -19,17 +19,17 @@ function applyColors(svg: string, { colors, tones }: AppTheme): string {
   return svg.replace(/#[0-9A-F]{6}/g, (color) => themedColors[color] ?? color);
 }
 
-/** Each weight is its own font family; Android falls back to the system font for `font-weight`. */
+function formatFontAttributes(isBold: boolean): string {
+  const { fontFamily, fontWeight } = isBold ? SVG_FONTS.bold : SVG_FONTS.medium;
+  return `font-family="${fontFamily}" font-weight="${fontWeight}"`;
+}
+
 function applyFonts(svg: string): string {
   return replaceMissingGlyphs(svg)
-    .replace(/font-weight=["'](\w+)["']/g, (_attribute, weight: string) => {
-      const isBold = weight === 'bold' || Number(weight) >= 600;
-      return `font-family="${isBold ? FONT_FAMILIES.bold : FONT_FAMILIES.medium}"`;
-    })
-    .replace(
-      /(<svg[^>]*>)([\s\S]*)<\/svg>/,
-      `$1<g font-family="${FONT_FAMILIES.medium}">$2</g></svg>`,
-    );
+    .replace(/font-weight=["'](\w+)["']/g, (_attribute, weight: string) =>
+      formatFontAttributes(weight === 'bold' || Number(weight) >= 600),
+    )
+    .replace(/(<svg[^>]*>)([\s\S]*)<\/svg>/, `$1<g ${formatFontAttributes(false)}>$2</g></svg>`);
 }
 
 function getAspectRatio(svg: string): number {

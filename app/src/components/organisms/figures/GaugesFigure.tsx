@@ -1,7 +1,7 @@
 import type { FigureOfKind } from '@droplight/core/contract/figures';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
-import { FONT_FAMILIES, useAppTheme } from '../../../theme';
+import { SVG_FONTS, useAppTheme } from '../../../theme';
 import { Column, Row } from '../../atoms';
 import { FigureText } from './FigureText';
 import { formatReading, getRangeFraction } from './scales';
@@ -68,7 +68,7 @@ function Dial({ gauge, zoom }: { gauge: Gauge; zoom: number }): ReactElement {
           {...getDialPoint(fraction, 36)}
           dy={4}
           fill={colors.heading}
-          fontFamily={FONT_FAMILIES.medium}
+          {...SVG_FONTS.medium}
           fontSize={12}
           textAnchor="middle"
         >

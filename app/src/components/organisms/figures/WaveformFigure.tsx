@@ -2,7 +2,7 @@ import type { FigureOfKind } from '@droplight/core/contract/figures';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Polyline, Text as SvgText, type StrokeProps } from 'react-native-svg';
-import { FONT_FAMILIES, useAppTheme } from '../../../theme';
+import { SVG_FONTS, useAppTheme } from '../../../theme';
 import { Column, Row } from '../../atoms';
 import { FigureText } from './FigureText';
 import { createAxis, formatReading, getRangeFraction } from './scales';
@@ -45,7 +45,7 @@ export function WaveformFigure({
       <View style={styles.plot}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           <Path d={gridPath} stroke={colors.hairline} />
-          <G fill={colors.muted} fontFamily={FONT_FAMILIES.medium} fontSize={12}>
+          <G fill={colors.muted} {...SVG_FONTS.medium} fontSize={12}>
             {xAxis.ticks.map((tick) => (
               <SvgText key={tick} x={scaleX(tick)} y={HEIGHT - 5} textAnchor="middle">
                 {formatReading(tick)}

@@ -1,11 +1,11 @@
-import { countDaysBetween, getLocalDate } from '@droplight/core/rules/time';
+import { countDaysBetween } from '@droplight/core/rules/time';
 import { formatCalendarDate } from '../../../formatting/dates';
-import { getDeviceTimeZone } from '../../../services/timeZone';
+import { getDeviceDate } from '../../../formatting/getDeviceDate';
 import type { CardResult } from '../../../store/cards/reviewCard';
 
 /** Returns "Next review tomorrow" or "Next review Jan 12". */
 export function formatNextReview(dueAt: string, today: string): string {
-  const dueDate = getLocalDate(new Date(dueAt), getDeviceTimeZone());
+  const dueDate = getDeviceDate(dueAt);
   if (countDaysBetween(today, dueDate) === 1) return 'Next review tomorrow';
   return `Next review ${formatCalendarDate(dueDate, { month: 'short', day: 'numeric' })}`;
 }

@@ -37,7 +37,7 @@ export function StartupScreen(): ReactElement {
           <Button label="Retry" icon="refresh" onPress={handleRetry} />
         </>
       ) : (
-        <ActivityIndicator aria-label="Loading" color={BRAND_COLORS.lime} />
+        <ActivityIndicator accessible accessibilityLabel="Loading" color={BRAND_COLORS.lime} />
       )}
     </Column>
   );

@@ -1,7 +1,7 @@
 import type { EditableProfile } from '@droplight/core/contract/profile';
 import { getDisplayNameError, getTargetAreasError } from '@droplight/core/rules/inputs';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/atoms';
+import { Button, DoubleTapGuard } from '../../../components/atoms';
 import { InlineError, LabeledBar } from '../../../components/molecules';
 import { EntryLayout } from '../../../components/templates';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
@@ -9,7 +9,6 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useGetProfileQuery, useUpdateProfileMutation } from '../../../store/api/accountApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { signOut } from '../../../store/session/sessionThunks';
-import { DoubleTapGuard } from '../../Cards/FlashcardDeck/components/DoubleTapGuard';
 import { DisplayNameField } from '../../shared/profileFields/DisplayNameField';
 import { ExamDateField } from '../../shared/profileFields/ExamDateField';
 import { ReminderFields } from '../../shared/profileFields/ReminderFields';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DoubleTapGuard } from '../../../components/atoms';
 import { EmptyState, QueryView, TitleBar } from '../../../components/molecules';
 import { ScreenLayout, ScreenScroll } from '../../../components/templates';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -6,7 +7,6 @@ import { testsApi, useGetAttemptQuery } from '../../../store/api/testsApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsWritePending } from '../../../store/queue/queueSlice';
 import type { RootState } from '../../../store/types';
-import { DoubleTapGuard } from '../../Cards/FlashcardDeck/components/DoubleTapGuard';
 import { PendingResult } from './components/PendingResult';
 import { ResultActions } from './components/ResultActions';
 import { ReviewList } from './components/ReviewList';

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScreenLayout } from '../../../components/templates';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import type { ScreenProps } from '../../../navigation/routes';
 import { goToQuestion, updateCurrentAnswer } from '../../../store/attempts/answerThunks';
 import { hasKey, type AnswerDraft } from '../../../store/attempts/attemptsSlice';
@@ -23,6 +24,8 @@ export function TestRunnerScreen({
   const isFocused = useIsFocused();
   const attempt = useAppSelector((state) => state.attempts[attemptId]);
   const [overlay, setOverlay] = useState<'grid' | 'submit' | 'leave' | null>(null);
+
+  useAndroidBack(isFocused ? () => setOverlay('leave') : undefined);
 
   // The attempt leaves the store when the learner submits it and when its time runs out.
   const isSubmitted = attempt === undefined && isFocused;

@@ -1,12 +1,11 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../../components/atoms';
+import { Button, DoubleTapGuard } from '../../../../components/atoms';
 import { ScreenLayout, ScreenScroll } from '../../../../components/templates';
 import { reviewCard, type CardResult } from '../../../../store/cards/reviewCard';
 import type { StudyCard } from '../../../../store/cards/selectStudyCards';
 import { useAppDispatch } from '../../../../store/hooks';
 import { CardQuiz } from './CardQuiz';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { FlipCard } from './FlipCard';
 import { ScheduleStatus } from './ScheduleStatus';
 

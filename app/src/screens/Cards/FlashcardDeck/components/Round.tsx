@@ -1,12 +1,11 @@
 import type { DeckCounts } from '@droplight/core/rules/decks';
 import { useState, type ReactElement } from 'react';
-import { Button, Row } from '../../../../components/atoms';
+import { Button, DoubleTapGuard, Row } from '../../../../components/atoms';
 import { TitleBar } from '../../../../components/molecules';
 import { ScreenLayout } from '../../../../components/templates';
 import type { CardResult } from '../../../../store/cards/reviewCard';
 import type { StudyCard } from '../../../../store/cards/selectStudyCards';
 import { CardPage } from './CardPage';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { RoundProgress } from './RoundProgress';
 import { RoundSummary } from './RoundSummary';
 

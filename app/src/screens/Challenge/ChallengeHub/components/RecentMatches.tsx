@@ -1,5 +1,4 @@
 import type { Match } from '@droplight/core/contract/matches';
-import { getLocalDate } from '@droplight/core/rules/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, IconTile, Tag, Touchable } from '../../../../components/atoms';
@@ -8,11 +7,11 @@ import { DividedCard } from '../../../../components/molecules/DividedCard';
 import { formatCalendarDate } from '../../../../formatting/dates';
 import { formatEloDelta, formatPlayerName } from '../../../../formatting/matches';
 import { useStackNavigation } from '../../../../hooks/useStackNavigation';
-import { getDeviceTimeZone } from '../../../../services/timeZone';
+import { getDeviceDate } from '../../../../formatting/getDeviceDate';
 import { formatScore, getOpponent, getOutcome, OUTCOME_STYLES } from '../../matchOutcome';
 
 function formatFinishDate(finishedAt: string): string {
-  const date = getLocalDate(new Date(finishedAt), getDeviceTimeZone());
+  const date = getDeviceDate(finishedAt);
   return formatCalendarDate(date, { month: 'short', day: 'numeric' });
 }
 

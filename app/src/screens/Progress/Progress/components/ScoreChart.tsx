@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline, Text } from 'react-native-svg';
 import { AppText, Row } from '../../../../components/atoms';
 import { formatCalendarDate } from '../../../../formatting/dates';
-import { FONT_FAMILIES, useAppTheme } from '../../../../theme';
+import { SVG_FONTS, useAppTheme } from '../../../../theme';
 import { getDeviceDate } from '../../../../formatting/getDeviceDate';
 
 const HEIGHT = 170;
@@ -51,7 +51,7 @@ function GridLine({ percent, width }: { percent: number; width: number }): React
         y={y + 4}
         textAnchor="end"
         fontSize={12}
-        fontFamily={isTarget ? FONT_FAMILIES.bold : FONT_FAMILIES.regular}
+        {...(isTarget ? SVG_FONTS.bold : SVG_FONTS.regular)}
         fill={isTarget ? colors.heading : colors.muted}
       >
         {`${percent}%`}

@@ -34,7 +34,12 @@ export function UngradedRunView({ run, isUnreachable }: UngradedRunViewProps): R
     <Card padding={20} gap={20}>
       <Column aria-live="polite" align="center" gap={10}>
         {isGrading ? (
-          <ActivityIndicator aria-label="Grading" size="large" color={spinnerColor} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Grading"
+            size="large"
+            color={spinnerColor}
+          />
         ) : (
           <IconTile icon="alert" tone="warning" size={64} isRound />
         )}

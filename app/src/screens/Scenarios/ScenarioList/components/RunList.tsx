@@ -1,12 +1,11 @@
 import type { RunSummary } from '@droplight/core/contract/scenarios';
-import { getLocalDate } from '@droplight/core/rules/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, IconTile, Tag, Touchable } from '../../../../components/atoms';
 import { DividedCard } from '../../../../components/molecules/DividedCard';
 import { formatCalendarDate } from '../../../../formatting/dates';
 import { formatRunStatus, getGradeTone } from '../../../../formatting/scenarios';
-import { getDeviceTimeZone } from '../../../../services/timeZone';
+import { getDeviceDate } from '../../../../formatting/getDeviceDate';
 import type { ToneName } from '../../../../theme';
 import { useGradePolling } from '../../../shared/scenarios/useGradePolling';
 import { useScenarioNavigation } from '../../../shared/scenarios/useScenarioNavigation';
@@ -19,7 +18,7 @@ function getStatusTone({ status, grade }: RunSummary): ToneName {
 function RunRow({ run }: { run: RunSummary }): ReactElement {
   const { openRun } = useScenarioNavigation();
   useGradePolling(run);
-  const startDate = formatCalendarDate(getLocalDate(new Date(run.createdAt), getDeviceTimeZone()));
+  const startDate = formatCalendarDate(getDeviceDate(run.createdAt));
   return (
     <Touchable onPress={() => openRun(run)} style={styles.row}>
       <IconTile icon={run.areaCode} tone={run.areaCode} />

@@ -41,6 +41,7 @@ export function ReviewList({ attempt }: { attempt: SubmittedAttempt }): ReactEle
       ref={listRef}
       data={itemsByFilter[filter]}
       keyExtractor={({ question }) => question.id}
+      keyboardShouldPersistTaps="handled"
       initialNumToRender={1}
       maxToRenderPerBatch={2}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
