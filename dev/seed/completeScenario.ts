@@ -3,7 +3,7 @@ import type { AuthoredScenario } from '@droplight/core/authoring/scenarioSchema'
 import type { StepRequest } from '@droplight/core/contract/scenarios';
 import { traceEvidence } from '@droplight/core/rules/scenarioEvidence';
 import type { ServerContext } from '@droplight/server/context';
-import type { Requester } from '@droplight/server/features/attempts/createAttempt';
+import type { Requester } from '@droplight/server/http/requester';
 import type { Revision } from '@droplight/server/features/content/types';
 import { findRun, type RunKey } from '@droplight/server/features/scenarios/readQueries';
 import { recordStep } from '@droplight/server/features/scenarios/recordStep';

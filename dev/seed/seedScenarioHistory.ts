@@ -1,7 +1,7 @@
 import type { AreaCode } from '@droplight/core/rules/areas';
 import { DAY_MS } from '@droplight/core/rules/time';
 import type { ServerContext } from '@droplight/server/context';
-import type { Requester } from '@droplight/server/features/attempts/createAttempt';
+import type { Requester } from '@droplight/server/http/requester';
 import { loadLibrary } from '@droplight/server/features/scenarios/loadLibrary';
 import { requestGrade } from '@droplight/server/features/scenarios/requestGrade';
 import { failOverdueGradings } from '@droplight/server/features/scenarios/writeQueries';

@@ -4,11 +4,6 @@ import type { Database } from '../../database/client.ts';
 import { toOpenAttempt } from './attemptViews.ts';
 import { insertAttempt, type NewAttempt } from './writeQueries.ts';
 
-export interface Requester {
-  profileId: string;
-  timeZone: string;
-}
-
 /** Returns null if the insert conflicts with an existing attempt. */
 export async function createAttempt(
   db: Database,

@@ -1,6 +1,6 @@
 import type { Attempt, StartAttemptRequest } from '@droplight/core/contract/attempts';
 import type { ServerContext } from '../../context.ts';
-import type { Requester } from './createAttempt.ts';
+import type { Requester } from '../../http/requester.ts';
 import { startFullTest } from './startFullTest.ts';
 import { startPracticeTest } from './startPracticeTest.ts';
 

@@ -10,10 +10,11 @@ import { selectPracticeTest } from '@droplight/core/rules/questionSelection';
 import { clampTime } from '@droplight/core/rules/time';
 import type { ServerContext } from '../../context.ts';
 import { ApiError } from '../../http/apiError.ts';
+import type { Requester } from '../../http/requester.ts';
 import { getProfile } from '../profiles/queries.ts';
 import { assertKeysRevealed } from '../questions/assertKeysRevealed.ts';
 import { getQuestionHistory } from '../questions/getQuestionHistory.ts';
-import { createAttempt, type Requester } from './createAttempt.ts';
+import { createAttempt } from './createAttempt.ts';
 import { getAttempt } from './getAttempt.ts';
 
 async function selectQuestions(

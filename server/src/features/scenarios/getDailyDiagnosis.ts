@@ -2,7 +2,7 @@ import type { DailyDiagnosis } from '@droplight/core/contract/scenarios';
 import { getNextDailyTime, getNextRollover } from '@droplight/core/rules/dailyDiagnosis';
 import type { ServerContext } from '../../context.ts';
 import { getFirstRow } from '../../database/client.ts';
-import type { Requester } from '../attempts/createAttempt.ts';
+import type { Requester } from '../../http/requester.ts';
 import { loadAllowance } from './loadAllowance.ts';
 import { loadLibrary } from './loadLibrary.ts';
 import { findLatestDailyRun, selectScenarioStats } from './readQueries.ts';

@@ -1,6 +1,6 @@
 import type { Scenario } from '@droplight/core/contract/scenarios';
 import type { ServerContext } from '../../context.ts';
-import type { Requester } from '../attempts/createAttempt.ts';
+import type { Requester } from '../../http/requester.ts';
 import { loadAllowance } from './loadAllowance.ts';
 import { getLibraryEntry, loadLibrary } from './loadLibrary.ts';
 import { selectScenarioStats } from './readQueries.ts';

@@ -1,7 +1,7 @@
 import type { ScenarioList } from '@droplight/core/contract/scenarios';
 import { countFreeCasesLeft } from '@droplight/core/rules/allowances';
 import type { ServerContext } from '../../context.ts';
-import type { Requester } from '../attempts/createAttempt.ts';
+import type { Requester } from '../../http/requester.ts';
 import { loadAllowance } from './loadAllowance.ts';
 import { loadLibrary } from './loadLibrary.ts';
 import { listUngradedRuns, selectScenarioStats } from './readQueries.ts';

@@ -1,7 +1,7 @@
 import type { ScenarioAllowance } from '@droplight/core/rules/scenarioAccess';
 import { getLocalDate } from '@droplight/core/rules/time';
 import type { Database } from '../../database/client.ts';
-import type { Requester } from '../attempts/createAttempt.ts';
+import type { Requester } from '../../http/requester.ts';
 import { getEntitlement } from '../entitlements/queries.ts';
 import { findLastClaimedDate } from './readQueries.ts';
 

@@ -3,7 +3,7 @@ import { GRADING_TIMEOUT_MS } from '@droplight/core/rules/scenarioRuns';
 import type { ServerContext } from '../../context.ts';
 import { runInTransaction } from '../../database/client.ts';
 import { ApiError } from '../../http/apiError.ts';
-import type { Requester } from '../attempts/createAttempt.ts';
+import type { Requester } from '../../http/requester.ts';
 import { recordActivity } from '../progress/recordActivity.ts';
 import { enqueueGradingJob } from './gradingJob.ts';
 import { loadRun } from './loadRun.ts';

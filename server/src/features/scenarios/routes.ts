@@ -12,11 +12,9 @@ import {
   stepRequestSchema,
 } from '@droplight/core/contract/scenarios';
 import { SECOND_MS } from '@droplight/core/rules/time';
-import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../../context.ts';
 import type { App, Feature } from '../../http/feature.ts';
-import { getRequestTimeZone } from '../../http/timeZone.ts';
-import type { Requester } from '../attempts/createAttempt.ts';
+import { getRequester } from '../../http/requester.ts';
 import { getDailyDiagnosis } from './getDailyDiagnosis.ts';
 import { getRunHistory } from './getRunHistory.ts';
 import { getScenario } from './getScenario.ts';
@@ -29,10 +27,6 @@ import { requestGrade } from './requestGrade.ts';
 import { toScenarioRun } from './runViews.ts';
 import { startRun } from './startRun.ts';
 import { failOverdueGradings } from './writeQueries.ts';
-
-function getRequester(request: FastifyRequest): Requester {
-  return { profileId: request.session.profileId, timeZone: getRequestTimeZone(request) };
-}
 
 function registerLibraryRoutes(app: App, context: ServerContext): void {
   app.get('/scenarios', { schema: { response: { 200: scenarioListSchema } } }, (request) =>

@@ -5,7 +5,7 @@ import { getScenarioAccess, type ScenarioAccess } from '@droplight/core/rules/sc
 import type { ServerContext } from '../../context.ts';
 import { runInTransaction } from '../../database/client.ts';
 import { ApiError } from '../../http/apiError.ts';
-import type { Requester } from '../attempts/createAttempt.ts';
+import type { Requester } from '../../http/requester.ts';
 import { loadAllowance } from './loadAllowance.ts';
 import { getLibraryEntry, loadLibrary, type LibraryEntry } from './loadLibrary.ts';
 import { attachRevision } from './loadRun.ts';
