@@ -3,6 +3,21 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+// The first two render hidden address bar pages for every browser context. The flag replaces
+// Playwright's own list, so the rest repeat its entries that affect navigation or use the network.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidates = CHROMIUM_PATH
@@ -20,6 +35,10 @@ export function getLaunchOptions(): { executablePath: string; args: string[] } {
   return {
     executablePath: findChromium(),
     // Resolving no host name keeps the browser on loopback.
-    args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    args: [
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   };
 }

@@ -10,17 +10,8 @@ const DESKTOP_VARIANTS = {
   dark: { width: 1440, height: 900, colorScheme: 'dark' },
 };
 
-// Chromium otherwise renders two hidden address bar pages for each test's browser context.
-const DISABLE_OMNIBOX_POPUPS = '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup';
-
 export const test = baseTest.extend({
   viewport: { width: 1024, height: 768 },
-
-  launchOptions: [
-    ({ launchOptions }, use) =>
-      use({ ...launchOptions, args: [...launchOptions.args, DISABLE_OMNIBOX_POPUPS] }),
-    { scope: 'worker' },
-  ],
 
   adminUrl: [
     async ({ stack }, use) => {

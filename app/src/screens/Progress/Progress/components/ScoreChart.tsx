@@ -51,7 +51,7 @@ function GridLine({ percent, width }: { percent: number; width: number }): React
         y={y + 4}
         textAnchor="end"
         fontSize={12}
-        {...(isTarget ? SVG_FONTS.bold : SVG_FONTS.regular)}
+        {...(isTarget ? SVG_FONTS.bold : SVG_FONTS.medium)}
         fill={isTarget ? colors.heading : colors.muted}
       >
         {`${percent}%`}
