@@ -1,11 +1,15 @@
 import {
   EMBEDDING_SIZE,
+  REASON_CLASSES,
   runNetwork,
   WINDOW_SIZE,
   type Layer,
   type Network,
   type NetworkInput,
 } from '@droplight/server/adapters/judges/builtIn/network';
+
+/** Backwards reasons look like sound ones and are outnumbered by them. */
+const BACKWARDS_LOSS_WEIGHT = 2;
 
 export interface EncodedExample {
   input: NetworkInput;
@@ -45,8 +49,9 @@ export function accumulateGradient(
     input,
     dropoutMask,
   );
+  const lossWeight = REASON_CLASSES[classIndex] === 'backwards' ? BACKWARDS_LOSS_WEIGHT : 1;
   const outputErrors = probabilities.map(
-    (probability, index) => probability - Number(index === classIndex),
+    (probability, index) => lossWeight * (probability - Number(index === classIndex)),
   );
   const hiddenErrors = backpropagateLayer(
     network.output,

@@ -1,33 +1,44 @@
-import {
-  createClassifier,
-  CREDIT_THRESHOLD,
-} from '@droplight/server/adapters/judges/builtIn/classifier';
+import { createClassifier } from '@droplight/server/adapters/judges/builtIn/classifier';
+import { judgeReason } from '@droplight/server/adapters/judges/builtIn/judgeReason';
+import { createLexicon } from '@droplight/server/adapters/judges/builtIn/lexicon';
+import { createReasonParser } from '@droplight/server/adapters/judges/builtIn/parseReason';
 import type { Outcome } from '@droplight/server/features/grading/accuracy';
+import type { PreparedTraining } from './prepareTraining.ts';
 import { trainModel, type Example } from './trainModel.ts';
 
 const FOLD_COUNT = 4;
 
-/** Judges each labelled reason with one network that was trained without the reason's case. */
-export function crossValidate(examples: readonly Example[]): Outcome[] {
-  const scenarioIds = [...new Set(examples.map(({ scenarioId }) => scenarioId))].sort();
+function assignFolds(examples: readonly Example[]): (Example & { fold: number })[] {
   // Sorted ids keep an area's cases in one fold, so a fold also differs in subject and writer.
-  const getFold = ({ scenarioId }: Example): number =>
-    Math.floor((FOLD_COUNT * scenarioIds.indexOf(scenarioId)) / scenarioIds.length);
+  const groupIds = [...new Set(examples.map(({ groupId }) => groupId))].sort();
+  return examples.map((example) => ({
+    ...example,
+    fold: Math.floor((FOLD_COUNT * groupIds.indexOf(example.groupId)) / groupIds.length),
+  }));
+}
 
-  return Array.from({ length: FOLD_COUNT }).flatMap((_, fold) => {
-    const trainingExamples = examples.filter((example) => getFold(example) !== fold);
-    const classifyReason = createClassifier(trainModel(trainingExamples, 1));
+/** Judges each labelled reason with one network that was trained without the reason's group. */
+export function crossValidate({
+  lexicon,
+  caseExamples,
+  shortAnswerExamples,
+}: PreparedTraining): (Outcome & { path: string })[] {
+  const parseReason = createReasonParser(createLexicon(lexicon));
+  const examples = [caseExamples, shortAnswerExamples].flatMap(assignFolds);
+
+  return Array.from({ length: FOLD_COUNT }).flatMap((_, foldIndex) => {
+    const trainingExamples = examples.filter(({ fold }) => fold !== foldIndex);
+    const model = {
+      parseReason,
+      classifyReason: createClassifier(trainModel(trainingExamples, 1)),
+    };
     return examples
-      .filter((example) => getFold(example) === fold)
-      .flatMap(({ kind, reasonClass, features }) => {
-        if (kind === null) return [];
-        return [
-          {
-            kind,
-            isGood: reasonClass === 'sound',
-            isCredited: classifyReason(features) >= CREDIT_THRESHOLD,
-          },
-        ];
-      });
+      .flatMap(({ fold, source }) => (source && fold === foldIndex ? [source] : []))
+      .map(({ path, kind, isGood, reason }) => ({
+        path,
+        kind,
+        isGood,
+        isCredited: judgeReason(model, reason).isSound,
+      }));
   });
 }

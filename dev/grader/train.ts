@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { groupBy } from '@droplight/core/rules/collections';
 import { runCommand } from '@droplight/server/commands/runCommand';
 import { formatAccuracyReport } from '@droplight/server/features/grading/accuracy';
 import { WEIGHTS_DIRECTORY } from '@droplight/server/features/grading/graderData';
@@ -11,11 +12,14 @@ const NETWORK_COUNT = 4;
 
 await runCommand(async () => {
   const { values } = parseArgs({ options: { 'cross-validate': { type: 'boolean' } } });
-  const { lexicon, examples } = prepareTraining();
+  const training = prepareTraining();
+  const { lexicon, caseExamples, shortAnswerExamples } = training;
+  const examples = [...caseExamples, ...shortAnswerExamples];
   console.log(`Prepared ${examples.length} examples and ${lexicon.stems.length} term vectors.`);
 
   if (values['cross-validate']) {
-    console.log(formatAccuracyReport(crossValidate(examples)));
+    for (const [path, outcomes] of groupBy(crossValidate(training), (outcome) => outcome.path))
+      console.log(`${path}\n${formatAccuracyReport(outcomes)}`);
     return;
   }
   await writeWeights(WEIGHTS_DIRECTORY, lexicon, trainModel(examples, NETWORK_COUNT));

@@ -11,16 +11,18 @@ import {
 } from '@droplight/server/adapters/judges/builtIn/network';
 import type { EncodedExample } from './backpropagate.ts';
 import { createRandom } from './random.ts';
+import type { TrainingReason } from './trainingSets.ts';
 import { trainNetwork } from './trainNetwork.ts';
 import { countItems, listFrequentItems } from './wordCounts.ts';
 
-/** A stem used in fewer cases gets no embedding, so that the network cannot memorize a case. */
-const MIN_SCENARIOS_PER_STEM = 8;
+/** A stem used in fewer groups gets no embedding, so that the network cannot memorize a group. */
+const MIN_GROUPS_PER_STEM = 8;
 
 export interface Example {
-  scenarioId: string;
-  /** The kind of a labelled reason, or null for a synthetic one. */
-  kind: string | null;
+  /** The id of the example's case, or the question of a short answer. */
+  groupId: string;
+  /** Null for a synthetic example. */
+  source: TrainingReason | null;
   reasonClass: ReasonClass;
   features: ReasonFeatures;
 }
@@ -39,15 +41,10 @@ function fitEncoding(examples: readonly Example[]): Encoding {
   const columns = measures.map((_, index) =>
     examples.map(({ features }) => features.measures[index] ?? 0),
   );
-  const scenarioStems = [...groupBy(examples, ({ scenarioId }) => scenarioId).values()].flatMap(
-    (group) => [
-      ...new Set(group.flatMap(({ features }) => features.tokens.map(({ stem }) => stem))),
-    ],
-  );
-  const stems = [
-    '<unknown>',
-    ...listFrequentItems(countItems(scenarioStems), MIN_SCENARIOS_PER_STEM),
-  ];
+  const groupStems = [...groupBy(examples, ({ groupId }) => groupId).values()].flatMap((group) => [
+    ...new Set(group.flatMap(({ features }) => features.tokens.map(({ stem }) => stem))),
+  ]);
+  const stems = ['<unknown>', ...listFrequentItems(countItems(groupStems), MIN_GROUPS_PER_STEM)];
   return {
     shape: {
       embeddingCount: stems.length,
@@ -69,8 +66,8 @@ export function trainModel(examples: readonly Example[], networkCount: number): 
     classIndex: REASON_CLASSES.indexOf(reasonClass),
   });
   const encodedExamples = {
-    labelled: examples.filter(({ kind }) => kind !== null).map(encodeExample),
-    synthetic: examples.filter(({ kind }) => kind === null).map(encodeExample),
+    labelled: examples.filter(({ source }) => source !== null).map(encodeExample),
+    synthetic: examples.filter(({ source }) => source === null).map(encodeExample),
   };
   const networks = Array.from({ length: networkCount }, (_, index) =>
     trainNetwork(encoding.shape, encodedExamples, createRandom(index + 1)),

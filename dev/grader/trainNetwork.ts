@@ -9,14 +9,14 @@ import {
 import { accumulateGradient, type EncodedExample } from './backpropagate.ts';
 import type { Random } from './random.ts';
 
-const EPOCH_COUNT = 12;
-const BATCH_SIZE = 32;
+const EPOCH_COUNT = 7;
+const BATCH_SIZE = 64;
 const LEARNING_RATE = 0.01;
-const WEIGHT_DECAY = 0.06;
+const WEIGHT_DECAY = 0.15;
 const STEM_DROPOUT = 0.15;
 const HIDDEN_INPUT_DROPOUT = 0.2;
 /** Synthetic examples drawn in each epoch per labelled example. */
-const SYNTHETIC_RATIO = 0.7;
+const SYNTHETIC_RATIO = 0.45;
 const INITIAL_EMBEDDING_RANGE = 0.1;
 const ADAM = { meanDecay: 0.9, varianceDecay: 0.999, epsilon: 1e-8 };
 

@@ -6,6 +6,7 @@ import {
   ENCODING_FILE,
   LEXICON_FILE,
   NETWORKS_FILE,
+  PARAMETER_SCALE,
 } from '@droplight/server/adapters/judges/builtIn/weightFiles';
 import { format, resolveConfig } from 'prettier';
 
@@ -19,7 +20,12 @@ export async function writeWeights(
   lexicon: StoredLexicon,
   { encoding, networks }: TrainedModel,
 ): Promise<void> {
-  const networkBytes = networks.map(({ parameters }) => new Uint8Array(parameters.buffer));
+  const networkBytes = networks.map(
+    ({ parameters }) =>
+      new Uint8Array(
+        Int16Array.from(parameters, (value) => Math.round(value * PARAMETER_SCALE)).buffer,
+      ),
+  );
   await mkdir(directory, { recursive: true });
   await writeJsonFile(join(directory, LEXICON_FILE), lexicon);
   await writeJsonFile(join(directory, ENCODING_FILE), encoding);

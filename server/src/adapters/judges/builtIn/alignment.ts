@@ -47,11 +47,17 @@ function matchSentence(
   answer: Sentence,
   sentence: Sentence,
 ): SentenceMatch & { answerSimilarities: number[] } {
-  const rows = sentence.terms.map((term) => getSimilarities(answer, term));
-  const sentenceSimilarities = rows.map((row) => Math.max(0, ...row));
-  const answerSimilarities = answer.terms.map((_, index) =>
-    rows.reduce((best, row) => Math.max(best, row[index] ?? 0), 0),
-  );
+  const answerSimilarities = answer.terms.map(() => 0);
+  const sentenceSimilarities = sentence.terms.map((term) => {
+    const row = getSimilarities(answer, term);
+    let maxSimilarity = 0;
+    for (let index = 0; index < row.length; index += 1) {
+      const similarity = row[index] ?? 0;
+      maxSimilarity = Math.max(maxSimilarity, similarity);
+      answerSimilarities[index] = Math.max(answerSimilarities[index] ?? 0, similarity);
+    }
+    return maxSimilarity;
+  });
   const precision = getWeightedMean(answer.terms, answerSimilarities);
   const recall = getWeightedMean(sentence.terms, sentenceSimilarities);
   return {

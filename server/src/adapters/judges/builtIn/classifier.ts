@@ -9,9 +9,6 @@ import {
   type NetworkShape,
 } from './network.ts';
 
-/** The minimum probability for credit. Below 0.5, because refusing a sound reason is the worse error. */
-export const CREDIT_THRESHOLD = 0.4;
-
 /** Keeps an input unlike any in training from dominating the prediction. */
 const MAX_STANDARD_SCORE = 4;
 

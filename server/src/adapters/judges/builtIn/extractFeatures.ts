@@ -1,8 +1,9 @@
 import { countWhere, sumBy } from '@droplight/core/rules/collections';
 import { alignAnswer, ALIGNMENT_MEASURES, type Alignment } from './alignment.ts';
 import { getConflictFeatures } from './conflictFeatures.ts';
+import { getEntailmentFeatures } from './entailmentFeatures.ts';
 import { getFormFeatures } from './formFeatures.ts';
-import { findConclusionIndex, getInferenceFeatures } from './inferenceFeatures.ts';
+import { getInferenceFeatures, getTokenInferenceFeatures } from './inferenceFeatures.ts';
 import type { ParsedReason } from './parseReason.ts';
 import type { Sentence, Token } from './parseSentence.ts';
 import { getWordOrderFeatures } from './wordOrderFeatures.ts';
@@ -105,7 +106,7 @@ export function extractFeatures(reason: ParsedReason): ReasonFeatures {
   const getSources = (token: Token): TokenSources => getTokenSources(token, groups, otherTests);
   const referenceOrder = getWordOrderFeatures(answer, groups.references);
   const misconceptionOrder = getWordOrderFeatures(answer, groups.misconceptions);
-  const conclusionIndex = findConclusionIndex(answer);
+  const inferenceRoles = getTokenInferenceFeatures(reason);
 
   return {
     measures: [
@@ -120,7 +121,8 @@ export function extractFeatures(reason: ParsedReason): ReasonFeatures {
       ...Object.values(getConflictFeatures(answer, groups.references)),
       ...Object.values(getConflictFeatures(answer, groups.misconceptions)),
       ...Object.values(getFormFeatures(answer)),
-      ...Object.values(getInferenceFeatures(answer, reason.references, reason.misconceptions)),
+      ...getInferenceFeatures(reason),
+      ...getEntailmentFeatures(reason),
     ],
     tokens: answer.tokens.map((token, index) => ({
       stem: token.stem,
@@ -132,8 +134,7 @@ export function extractFeatures(reason: ParsedReason): ReasonFeatures {
         Number(token.isNegated),
         token.polarity,
         token.direction,
-        Number(index < conclusionIndex),
-        Number(conclusionIndex >= 0 && index >= conclusionIndex),
+        ...(inferenceRoles[index] ?? []),
       ],
     })),
   };

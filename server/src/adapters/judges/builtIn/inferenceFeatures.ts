@@ -1,86 +1,130 @@
 import { sumBy } from '@droplight/core/rules/collections';
+import { getClauseSign, type Inference } from './findInferences.ts';
+import { getRelation } from './lexicon.ts';
+import type { ParsedReason } from './parseReason.ts';
 import type { Sentence, Token } from './parseSentence.ts';
-import { INFERENCE_STEMS, NEGATION_WORDS } from './wordClasses.ts';
 
-/** A claim of the form "this result means that", split at its connective. */
-interface Inference {
-  condition: Token[];
-  conclusion: Token[];
+/** Returns 1 if the tokens say the same, -1 if the opposite, and 0 if they are unrelated. */
+function compareTokens(first: Token, second: Token): number {
+  if (!first.isContent || !second.isContent) return 0;
+  return getRelation(first, second) * (first.isNegated === second.isNegated ? 1 : -1);
 }
 
-/** Returns the index of the token that starts the conclusion, or -1 if there is no inference. */
-export function findConclusionIndex({ tokens }: Sentence): number {
-  const ifIndex = tokens.findIndex(({ word }) => word === 'if');
-  return tokens.findIndex(({ word, stem }, index) => {
-    const endsCondition = ifIndex >= 0 && index > ifIndex + 1 && (word === ',' || word === 'then');
-    return (
-      endsCondition || (INFERENCE_STEMS.has(stem) && index > 0 && tokens[index - 1]?.word !== 'to')
-    );
+function sumWeights(tokens: readonly Token[]): number {
+  return sumBy(tokens, ({ isContent, weight }) => (isContent ? weight : 0));
+}
+
+/** Returns the overlap of two clauses, negated if one contradicts the other. */
+function compareClauses(first: readonly Token[], second: readonly Token[]): number {
+  const listRelated = (relation: number): Token[] =>
+    first.filter((token) => second.some((other) => compareTokens(token, other) === relation));
+  const agreeing = listRelated(1);
+  const opposed = listRelated(-1).filter((token) => !agreeing.includes(token));
+  const overlap =
+    sumWeights([...agreeing, ...opposed]) /
+    (Math.sqrt(sumWeights(first) * sumWeights(second)) || 1);
+  return opposed.length > 0 ? -overlap : overlap;
+}
+
+/** A statement without a connective, as "a weak pump loses pressure", is its own condition. */
+function listClaims(sentences: readonly Sentence[]): Inference[] {
+  return sentences.flatMap(({ tokens, inferences }) => {
+    if (inferences.length > 0) return inferences;
+    const conclusionSign = tokens.some(({ word }) => word === 'should') ? 1 : getClauseSign(tokens);
+    return [{ condition: tokens, conclusion: tokens, conclusionSign }];
   });
 }
 
-function splitInference(sentence: Sentence): Inference | null {
-  const index = findConclusionIndex(sentence);
-  if (index < 0) return null;
-  const [before, after] = [sentence.tokens.slice(0, index), sentence.tokens.slice(index)];
-  const endIndex = after.findIndex(
-    ({ word }, position) => position > 1 && ['.', ',', 'and', 'so', 'if'].includes(word),
-  );
-  return {
-    condition: before.slice(before.findLastIndex(({ word }) => word === '.') + 1),
-    conclusion: endIndex < 0 ? after : after.slice(0, endIndex),
-  };
-}
-
-/** Returns 1 if the clause reports health and -1 if it reports a fault, which is the default. */
-function getClauseSign(tokens: readonly Token[]): number {
-  const polarity = tokens.find((token) => token.polarity !== 0)?.polarity;
-  return polarity ?? (tokens.some(({ word }) => NEGATION_WORDS.has(word)) ? 1 : -1);
-}
-
-function getDirection(tokens: readonly Token[]): number {
-  return tokens.find(({ direction }) => direction !== 0)?.direction ?? 0;
-}
-
-function measureOverlap(first: readonly Token[], second: readonly Token[]): number {
-  const sumWeights = (tokens: readonly Token[]): number =>
-    sumBy(tokens, ({ isContent, weight }) => (isContent ? weight : 0));
-  const shared = first.filter(({ stem }) => second.some((token) => token.stem === stem));
-  return sumWeights(shared) / (Math.sqrt(sumWeights(first) * sumWeights(second)) || 1);
-}
-
-/** Positive if the two draw the same conclusion from the same result, or opposite from opposite. */
-function measureAgreement(first: Inference, second: Inference): number {
-  const clauses = [first.condition, first.conclusion, second.condition, second.conclusion];
-  const sign = clauses.reduce((product, clause) => product * getClauseSign(clause), 1);
-  const directionSign = getDirection(first.condition) * getDirection(second.condition) || 1;
-  return sign * directionSign * measureOverlap(first.condition, second.condition);
-}
-
-function sumAgreement(inference: Inference | null, sentences: readonly Sentence[]): number {
-  if (!inference) return 0;
-  return sumBy(
-    sentences.flatMap((sentence) => splitInference(sentence) ?? []),
-    (other) => measureAgreement(inference, other),
+/** Positive if `claims` associate the token with a healthy part, and negative if with a fault. */
+function getAssociation(token: Token, claims: readonly Inference[]): number {
+  return Math.tanh(
+    sumBy(
+      claims,
+      ({ condition, conclusionSign }) =>
+        conclusionSign * Math.sign(sumBy(condition, (other) => compareTokens(token, other))),
+    ),
   );
 }
 
-/** Measures whether the answer's conclusion follows from its condition. */
-export function getInferenceFeatures(
-  answer: Sentence,
-  references: readonly Sentence[],
-  misconceptions: readonly Sentence[],
-): Record<string, number> {
-  const inference = splitInference(answer);
-  const conditionSign = inference ? getClauseSign(inference.condition) : 0;
-  const conclusionSign = inference ? getClauseSign(inference.conclusion) : 0;
-  const isExplicit = inference?.condition.some(({ polarity }) => polarity !== 0);
-  return {
-    conditionSign,
-    conclusionSign,
-    consistency: conditionSign * conclusionSign,
-    explicitConsistency: isExplicit ? conditionSign * conclusionSign : 0,
-    referenceAgreement: sumAgreement(inference, references),
-    misconceptionAgreement: sumAgreement(inference, misconceptions),
-  };
+/** Each is positive for two conditions that are alike and negative for two that are opposite. */
+const CONDITION_COMPARISONS: readonly ((first: Inference, second: Inference) => number)[] = [
+  (first, second) => compareClauses(first.condition, second.condition),
+  (first, second) =>
+    compareClauses(first.condition, second.condition) *
+    Math.abs(compareClauses(first.conclusion, second.conclusion)),
+  (first, second) =>
+    getClauseSign(first.condition) *
+    getClauseSign(second.condition) *
+    Math.abs(compareClauses(first.condition, second.condition)),
+];
+
+/** Each measure is positive if `inferences` conclude what `claims` do from the same results. */
+function measureAgreement(
+  inferences: readonly Inference[],
+  claims: readonly Inference[],
+): number[] {
+  const sumAgreement = (getExpectedSign: (inference: Inference) => number): number =>
+    Math.tanh(
+      sumBy(inferences, (inference) => inference.conclusionSign * getExpectedSign(inference)),
+    );
+  return [
+    ...CONDITION_COMPARISONS.map((compareConditions) =>
+      sumAgreement((inference) =>
+        sumBy(claims, (claim) => claim.conclusionSign * compareConditions(inference, claim)),
+      ),
+    ),
+    sumAgreement(({ condition }) =>
+      sumBy(condition, (token) => token.weight * getAssociation(token, claims)),
+    ),
+  ];
+}
+
+/** Each measure is negative if a healthy result blames a part, or a faulty result clears one. */
+function measureConsistency(inferences: readonly Inference[]): number[] {
+  const getExplicitSign = (tokens: readonly Token[]): number =>
+    Math.sign(sumBy(tokens, ({ polarity }) => polarity));
+  return [getClauseSign, getExplicitSign].flatMap((getSign) => {
+    const products = inferences.map(
+      ({ condition, conclusionSign }) => getSign(condition) * conclusionSign,
+    );
+    return [products[0] ?? 0, Math.min(0, ...products), Math.max(0, ...products)];
+  });
+}
+
+/** Measures whether the answer's conclusions follow from their conditions. */
+export function getInferenceFeatures({
+  answer: { inferences },
+  references,
+  misconceptions,
+}: ParsedReason): number[] {
+  return [
+    Math.log1p(inferences.length),
+    inferences[0]?.conclusionSign ?? 0,
+    ...measureConsistency(inferences),
+    ...measureAgreement(inferences, listClaims(references)),
+    ...measureAgreement(inferences, listClaims(misconceptions)),
+  ];
+}
+
+/** Measures each token's role in an inference, and whether it supports the conclusion. */
+export function getTokenInferenceFeatures({
+  answer: { tokens, inferences },
+  references,
+}: ParsedReason): number[][] {
+  const claims = listClaims(references);
+  return tokens.map((token) => {
+    const getConclusionSign = (clause: 'condition' | 'conclusion'): number =>
+      inferences.find((inference) => inference[clause].includes(token))?.conclusionSign ?? 0;
+    const impliedSign = getConclusionSign('condition');
+    const statedSign = getConclusionSign('conclusion');
+    const association = getAssociation(token, claims);
+    return [
+      Math.abs(impliedSign),
+      Math.abs(statedSign),
+      statedSign,
+      association,
+      impliedSign * association,
+      impliedSign * token.polarity,
+    ];
+  });
 }

@@ -1,10 +1,14 @@
 import type { JudgedReason, WrittenReason } from '../../../features/grading/reasoningJudge.ts';
 import { alignAnswer } from './alignment.ts';
-import { createClassifier, CREDIT_THRESHOLD } from './classifier.ts';
+import { createClassifier } from './classifier.ts';
 import { extractFeatures, type ReasonFeatures } from './extractFeatures.ts';
 import { createLexicon } from './lexicon.ts';
 import { createReasonParser, type ParsedReason, type ReasonParser } from './parseReason.ts';
+import { scoreReason } from './scoreReason.ts';
 import { readLexicon, readModel } from './weightFiles.ts';
+
+/** The minimum score for credit. Below 0.5, because refusing a sound reason is the worse error. */
+const CREDIT_THRESHOLD = 0.32;
 
 /** An answer that resembles no misconception at least this much is shown none. */
 const MIN_MISCONCEPTION_F1 = 0.25;
@@ -35,6 +39,6 @@ export function judgeReason(model: LoadedModel, reason: WrittenReason): JudgedRe
   const isSound =
     parsed.answer.terms.length > 0 &&
     parsed.references.length > 0 &&
-    model.classifyReason(extractFeatures(parsed)) >= CREDIT_THRESHOLD;
+    scoreReason(parsed, model.classifyReason(extractFeatures(parsed))) >= CREDIT_THRESHOLD;
   return { isSound, commonMistake: isSound ? null : findNearestMisconception(reason, parsed) };
 }

@@ -1,8 +1,10 @@
 import { buildSpellingIndex, type SpellingIndex } from './spelling.ts';
+import { getRelations } from './thesaurus.ts';
 
 export const VECTOR_SIZE = 64;
 /** The stored value of a vector component of 1. */
 export const VECTOR_SCALE = 127;
+const SYNONYM_SIMILARITY = 0.8;
 
 export interface StoredLexicon {
   /** Correctly spelled words, most frequent first. */
@@ -19,6 +21,7 @@ export interface Term {
   weight: number;
   /** Null for a stem that the lexicon lacks. */
   vector: Int8Array | null;
+  relations: ReadonlyMap<string, number>;
 }
 
 export interface Lexicon {
@@ -33,16 +36,23 @@ export function createLexicon({ words, stems, weights, vectors }: StoredLexicon)
     spellingIndex: buildSpellingIndex(words),
     getTerm(stem) {
       const index = stemIndexes.get(stem);
-      if (index === undefined) return { stem, weight: 1, vector: null };
+      const relations = getRelations(stem);
+      if (index === undefined) return { stem, weight: 1, vector: null, relations };
       const vector = components.subarray(index * VECTOR_SIZE, (index + 1) * VECTOR_SIZE);
-      return { stem, weight: weights[index] ?? 1, vector };
+      return { stem, weight: weights[index] ?? 1, vector, relations };
     },
   };
 }
 
-/** Returns 1 for the same stem, else the squared positive cosine, which discounts loose relations. */
+/** Returns 1 for the same stem or a synonym, -1 for an antonym, else 0. */
+export function getRelation(first: Term, second: Term): number {
+  return first.relations.get(second.stem) ?? 0;
+}
+
+/** Returns 0-1. The cosine of two vectors is squared to discount loose relations. */
 export function getTermSimilarity(first: Term, second: Term): number {
   if (first.stem === second.stem) return 1;
+  if (getRelation(first, second) > 0) return SYNONYM_SIMILARITY;
   if (!first.vector || !second.vector) return 0;
   let product = 0;
   for (let index = 0; index < VECTOR_SIZE; index += 1) {

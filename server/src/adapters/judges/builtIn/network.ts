@@ -9,6 +9,7 @@ export const REASON_CLASSES = [
   'restate',
   'keywords',
   'filler',
+  'incomplete',
 ] as const;
 export type ReasonClass = (typeof REASON_CLASSES)[number];
 

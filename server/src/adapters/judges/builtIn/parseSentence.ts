@@ -1,5 +1,6 @@
 import { indexBy } from '@droplight/core/rules/collections';
 import { stemmer } from 'stemmer';
+import { findInferences, type Inference } from './findInferences.ts';
 import { getCentroid, type Lexicon, type Term } from './lexicon.ts';
 import {
   CLAUSE_START_WORDS,
@@ -9,9 +10,20 @@ import {
   HIGH_STEMS,
   LOW_STEMS,
   NEGATION_WORDS,
+  POLARITY_BY_WORD,
 } from './wordClasses.ts';
 
 const NEGATION_SCOPE_WORD_COUNT = 4;
+/** A stem and a word soon after it that together clear a suspect. */
+const CLEARING_PHRASES = new Set([
+  'cross off',
+  'cross out',
+  'point away',
+  'less likely',
+  'move on',
+  'off list',
+  'off hook',
+]);
 
 export interface Token extends Term {
   word: string;
@@ -30,13 +42,23 @@ export interface Sentence {
   terms: Token[];
   bigrams: ReadonlySet<string>;
   centroid: Float64Array;
+  inferences: Inference[];
 }
 
-function getPolarity(stem: string, nextWords: readonly string[]): number {
+function getPolarity(word: string, stem: string, nextWords: readonly string[]): number {
+  const wordPolarity = POLARITY_BY_WORD.get(word);
+  if (wordPolarity !== undefined) return wordPolarity;
   if (stem === 'rule') return nextWords.includes('in') ? 0 : 1;
-  if (nextWords.includes('specification') && (stem === 'in' || stem === 'out'))
-    return stem === 'in' ? 1 : -1;
+  if (nextWords.some((word) => CLEARING_PHRASES.has(`${stem} ${word}`))) return 1;
+  if (nextWords.includes('specification') && /^(in|at|meet|reach)$/.test(stem)) return 1;
+  if (nextWords.includes('specification') && /^(out|below|under|abov|over)$/.test(stem)) return -1;
   return Number(HEALTHY_STEMS.has(stem)) - Number(FAULTY_STEMS.has(stem));
+}
+
+/** In "solenoid A is open", "a" is a name and no article. */
+function isContentWord(word: string, nextWord = '.'): boolean {
+  if (word === 'a') return /^(.|and|or|is|was|are|will|has|does)$/.test(nextWord);
+  return !FUNCTION_WORDS.has(word);
 }
 
 function tagWords(words: readonly string[], lexicon: Lexicon): Token[] {
@@ -49,16 +71,27 @@ function tagWords(words: readonly string[], lexicon: Lexicon): Token[] {
     }
     const isNegated = index <= negationEndIndex;
     const sign = isNegated ? -1 : 1;
-    const { stem, weight, vector } = lexicon.getTerm(stemmer(word));
-    const polarity = sign * getPolarity(stem, words.slice(index + 1, index + 3));
+    const { stem, weight, vector, relations } = lexicon.getTerm(stemmer(word));
+    const polarity = sign * getPolarity(word, stem, words.slice(index + 1, index + 3));
     const direction = sign * (Number(HIGH_STEMS.has(stem)) - Number(LOW_STEMS.has(stem)));
 
     if (NEGATION_WORDS.has(word)) negationEndIndex = index + NEGATION_SCOPE_WORD_COUNT;
     // In "no leak clears the pump", the negation is spent on "leak".
     else if (polarity !== 0) negationEndIndex = -1;
 
-    const isContent = !FUNCTION_WORDS.has(word);
-    return { word, stem, weight, vector, isContent, isNegated, clauseIndex, polarity, direction };
+    const isContent = isContentWord(word, words[index + 1]);
+    return {
+      word,
+      stem,
+      weight,
+      vector,
+      relations,
+      isContent,
+      isNegated,
+      clauseIndex,
+      polarity,
+      direction,
+    };
   });
 }
 
@@ -69,5 +102,11 @@ export function parseSentence(words: readonly string[], lexicon: Lexicon): Sente
   const bigrams = contentTokens
     .slice(1)
     .map(({ stem }, index) => `${contentTokens[index]?.stem} ${stem}`);
-  return { tokens, terms, bigrams: new Set(bigrams), centroid: getCentroid(terms) };
+  return {
+    tokens,
+    terms,
+    bigrams: new Set(bigrams),
+    centroid: getCentroid(terms),
+    inferences: findInferences(tokens),
+  };
 }

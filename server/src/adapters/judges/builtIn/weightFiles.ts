@@ -6,8 +6,10 @@ import { createNetwork, type Network } from './network.ts';
 
 export const LEXICON_FILE = 'lexicon.json';
 export const ENCODING_FILE = 'encoding.json';
-/** The parameters of each network in turn, as little-endian 32-bit floats. */
+/** The parameters of each network in turn, as little-endian 16-bit integers. */
 export const NETWORKS_FILE = 'networks.bin';
+/** The stored value of a parameter of 1. */
+export const PARAMETER_SCALE = 2048;
 
 export async function readLexicon(directory: string): Promise<StoredLexicon> {
   return JSON.parse(await readFile(join(directory, LEXICON_FILE), 'utf8')) as StoredLexicon;
@@ -15,8 +17,10 @@ export async function readLexicon(directory: string): Promise<StoredLexicon> {
 
 export async function readModel(directory: string): Promise<TrainedModel> {
   const encoding = JSON.parse(await readFile(join(directory, ENCODING_FILE), 'utf8')) as Encoding;
-  const parameters = new Float32Array(
-    new Uint8Array(await readFile(join(directory, NETWORKS_FILE))).buffer,
+  const bytes = new Uint8Array(await readFile(join(directory, NETWORKS_FILE)));
+  const parameters = Float32Array.from(
+    new Int16Array(bytes.buffer),
+    (value) => value / PARAMETER_SCALE,
   );
   const networks: Network[] = [];
   let offset = 0;

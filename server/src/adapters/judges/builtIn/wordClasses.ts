@@ -8,10 +8,10 @@ function createStemSet(words: string): ReadonlySet<string> {
   return new Set(words.split(/\s+/).map(stemmer));
 }
 
-export const NEGATION_WORDS = createWordSet('not no never nothing none without neither nor');
+export const NEGATION_WORDS = createWordSet('not no never nothing none without neither nor zero');
 
 export const CLAUSE_START_WORDS = createWordSet(
-  ', . if then so but because since means mean proves prove unless otherwise which while when and',
+  ', . if then so but because since means mean proves prove unless otherwise which while when and rules clears confirms would',
 );
 
 export const FUNCTION_WORDS =
@@ -24,24 +24,38 @@ export const FUNCTION_WORDS =
 
 export const HEALTHY_STEMS = createStemSet(`good fine ok normal healthy clean clear correct proper
   steady smooth solid tight hold pass work intact eliminate innocent quiet dry strong equal match
-  firm free full perfect stable within undamaged freely properly correctly smoothly normally evenly snug secure`);
+  firm free full perfect stable within undamaged freely properly correctly smoothly normally evenly snug secure
+  elsewhere unlikely shiny silent accurate spotless crisp bright strongly fully cleanly true easily exclude`);
 
 export const FAULTY_STEMS = createStemSet(`bad faulty fault fail failure worn wear broken leak loose
   weak dead shot junk toast stuck stick plugged clogged restricted restriction blocked corroded
   corrosion cracked bent warped burnt burned blown damaged wrong problem culprit condemn blame short
   seized bind drag slip dirty torn noisy rough play defective contaminated kinked collapsed replace
-  sloppy rusty pinched split glazed scored frayed chafed crushed missing erratic uneven poor`);
+  sloppy rusty pinched split glazed scored frayed chafed crushed missing erratic uneven poor
+  sag sink creep drift wobble slop gritty notchy pitted grind bubble debris sludge wet drip seep bypass
+  dropout glitch melted starve jam hang spongy overheat trapped suspect guilty dim crusty
+  oily chipped blister dent foam milky dirt arcing stall misfire`);
+
+/** Words whose polarity is not that of their stem. */
+export const POLARITY_BY_WORD: ReadonlyMap<string, number> = new Map([
+  ['sealed', 1],
+  ['sealing', 1],
+  ['block', 0],
+  ['plug', 0],
+  ['plugs', 0],
+  ['replaced', 0],
+]);
 
 export const HIGH_STEMS =
   createStemSet(`high higher highest more above over rise raise increase big bigger
-  large excess excessive hot hotter warm fast faster climb rich positive long longer lot much`);
+  large excess excessive hot hotter warm fast faster climb rich positive long longer lot much most greater huge hottest loudest plenty`);
 
 export const LOW_STEMS =
   createStemSet(`low lower lowest less below under fall decrease reduce small smaller
-  little zero cold colder cool slow slower lean negative tiny`);
+  little cold colder cool slow slower lean negative tiny least fewer barely coldest coolest quietest`);
 
 export const INFERENCE_STEMS = createStemSet(
-  'mean prove point rule clear confirm condemn eliminate suggest indicate',
+  'mean prove point rule clear confirm condemn eliminate suggest indicate tell implicate blame',
 );
 
 export const ABSOLUTE_WORDS = createWordSet(`always never only every all any whole entire everything
