@@ -14,6 +14,8 @@ export function createPool(databaseUrl: string, maxConnections = 10): pg.Pool {
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Every query here is short, so compiling a misestimated plan costs far more than running it.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // An unhandled "error" event would end the process. A lost connection already rejects its
   // active query, and the pool replaces it.

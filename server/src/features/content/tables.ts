@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createAreaCodeColumn, createTimestampColumn } from '../../database/columns.ts';
 import type { ContentKind, StoredContent } from './types.ts';
@@ -62,6 +63,10 @@ export const contentRevisions = pgTable(
       .notNull()
       .references(() => focusAreas.id),
     content: jsonb().$type<StoredContent[ContentKind]>().notNull(),
+    /** Every string in `content` outside its figure, as a lowercase JSON array. */
+    searchText: text().generatedAlwaysAs(
+      sql`lower(jsonb_path_query_array(content - 'figure', 'strict $.** ? (@.type() == "string")')::text)`,
+    ),
     /** Null for revisions loaded from files. */
     editorId: uuid(),
     createdAt: createTimestampColumn().notNull().defaultNow(),

@@ -21,7 +21,10 @@ function getWrongOptionLead({ stats }: ItemSummary): number {
 
 /** Lists the most recently changed items first, or for `flagged` the most doubtful first. */
 export async function listItems(db: Database, query: ItemListQuery): Promise<RowPage<ItemSummary>> {
-  const words = query.search.split(/\s+/).filter(Boolean);
+  const words = query.search
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((word) => JSON.stringify(word).slice(1, -1));
   const matches = await selectItemMatches(db, { ...query, words });
 
   if (query.status === 'flagged') {

@@ -7,6 +7,7 @@ export type ItemMatch = Omit<ItemSummary, 'stats'> & {
   answeredItemId: string;
 };
 
+/** `words` must be JSON-escaped, as the strings in `search_text` are. */
 export const selectItemMatches = defineStatement<ItemListQuery & { words: string[] }, ItemMatch>(
   'select_item_matches',
   `with open_reports as (
@@ -28,13 +29,7 @@ export const selectItemMatches = defineStatement<ItemListQuery & { words: string
      and ($pool::text is null or revision.content->>'pool' = $pool)
      and not exists (
        select from unnest($words::text[]) word
-       where not exists (
-         select from jsonb_path_query(
-           jsonb_build_array(revision.content - 'figure', quiz_revision.content - 'figure'),
-           'strict $.** ? (@.type() == "string")'
-         ) field
-         where strpos(lower(field #>> '{}'), lower(word)) > 0
-       )
+       where strpos(concat(revision.search_text, quiz_revision.search_text), lower(word)) = 0
      )
    order by revision.created_at desc, item.key`,
 );
@@ -48,13 +43,7 @@ export const selectChoiceCounts = defineStatement<
   { itemId: string; correctIndex: number; choiceCounts: number[] }
 >(
   'select_choice_counts',
-  `with answers as (
-     select revision_id, chosen_index from attempt_answers
-     where correct is not null and chosen_index is not null
-     union all
-     select quiz_revision_id, chosen_index from review_events
-   )
-   select item.id as "itemId", (latest.content->>'correctIndex')::int as "correctIndex",
+  `select item.id as "itemId", (latest.content->>'correctIndex')::int as "correctIndex",
      array[
        count(*) filter (where chosen_index = 0), count(*) filter (where chosen_index = 1),
        count(*) filter (where chosen_index = 2), count(*) filter (where chosen_index = 3)
@@ -63,7 +52,12 @@ export const selectChoiceCounts = defineStatement<
    join content_revisions latest on latest.id = item.revision_id
    join content_revisions answered on answered.item_id = item.id
      and answered.content->'options' = latest.content->'options'
-   join answers on answers.revision_id = answered.id
+   cross join unnest(array(
+     select chosen_index from attempt_answers
+     where revision_id = answered.id and correct is not null and chosen_index is not null
+     union all
+     select chosen_index from review_events where quiz_revision_id = answered.id
+   )) as chosen_index
    where item.id in (select unnest($itemIds::uuid[]))
    group by item.id, latest.id`,
 );

@@ -52,9 +52,10 @@ export async function findStoredItem(
   return item;
 }
 
-export const selectQuestionsAndCards = defineStatement<object, StoredItem>(
+export const selectQuestionsAndCards = defineStatement<{ areaCode?: AreaCode }, StoredItem>(
   'select_questions_and_cards',
   `${STORED_ITEM_SQL} where item.kind <> 'scenario'
+     and ($areaCode::text is null or revision.area_code = $areaCode)
    order by revision.content->>'focusArea', item.kind desc, item.key`,
 );
 

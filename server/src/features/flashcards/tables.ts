@@ -27,6 +27,7 @@ export const reviewEvents = pgTable(
   (table) => [
     primaryKey({ columns: [table.profileId, table.id] }),
     index().on(table.profileId, table.flashcardId),
+    index().on(table.quizRevisionId),
   ],
 );
 

@@ -31,9 +31,5 @@ function toCells({ key, draft }: BankItem): Cells {
 
 /** Returns a row for each live question and flashcard of `areaCode`, or of all areas. */
 export async function listExportRows(db: Database, areaCode?: AreaCode): Promise<Cells[]> {
-  return (await loadBankItems(db))
-    .filter(
-      ({ isActive, draft }) => isActive && (!areaCode || getAreaCode(draft.focusArea) === areaCode),
-    )
-    .map(toCells);
+  return (await loadBankItems(db, areaCode)).filter(({ isActive }) => isActive).map(toCells);
 }

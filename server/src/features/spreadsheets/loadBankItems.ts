@@ -1,4 +1,5 @@
 import type { MultipleChoiceDraft } from '@droplight/core/authoring/drafts';
+import type { AreaCode } from '@droplight/core/rules/areas';
 import type { Database } from '../../database/client.ts';
 import { toDraft, type KeyedDraft } from '../editing/draftConversion.ts';
 import { selectQuestionsAndCards } from '../editing/queries.ts';
@@ -8,9 +9,9 @@ export interface BankItem extends KeyedDraft {
   isActive: boolean;
 }
 
-/** Returns every question and flashcard, live or retired. */
-export async function loadBankItems(db: Database): Promise<BankItem[]> {
-  const items = await selectQuestionsAndCards(db, {});
+/** Returns every question and flashcard of `areaCode`, or of all areas, live or retired. */
+export async function loadBankItems(db: Database, areaCode?: AreaCode): Promise<BankItem[]> {
+  const items = await selectQuestionsAndCards(db, { areaCode });
   return items.flatMap((item) => {
     const { key, quizKey, isActive } = item;
     const draft = toDraft(item);

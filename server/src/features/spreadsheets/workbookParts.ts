@@ -11,6 +11,7 @@ export interface WorkbookParts {
   sheetXmlByName: Map<string, string>;
   /** Number format codes such as "0%", by cell style index. */
   numberFormats: string[];
+  sharedStringsXml: string | undefined;
 }
 
 function unzipXmlFiles(bytes: Uint8Array): Record<string, Uint8Array> {
@@ -58,5 +59,10 @@ export function readWorkbookParts(bytes: Uint8Array): WorkbookParts {
   }
   const stylesTarget = relationships.find(({ Type }) => Type?.endsWith('/styles'))?.Target;
   const numberFormats = stylesTarget ? parseNumberFormats(readPart(stylesTarget)) : [];
-  return { sheetXmlByName, numberFormats };
+  const stringsTarget = relationships.find(({ Type }) => Type?.endsWith('/sharedStrings'))?.Target;
+  return {
+    sheetXmlByName,
+    numberFormats,
+    sharedStringsXml: stringsTarget && readPart(stringsTarget),
+  };
 }
