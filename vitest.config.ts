@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Server tests mostly wait on timers and PostgreSQL. More workers could pass its 100 connections.
+    maxWorkers: 4,
     projects: [
       { test: { name: 'unit', include: ['{core,admin}/**/*.test.ts'] } },
       {

@@ -8,5 +8,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|@notifee|@invertase|immer|react-redux))',
   ],
+  maxWorkers: 2,
   testTimeout: 60_000,
 };
