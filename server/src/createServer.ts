@@ -7,7 +7,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { startJobRunner } from './background/jobs.ts';
+import { createJobRunnerTask } from './background/jobs.ts';
 import { startPeriodicTasks } from './background/periodicTasks.ts';
 import type { ServerContext, ServerDependencies } from './context.ts';
 import { createDatabase } from './database/client.ts';
@@ -66,17 +66,15 @@ async function registerRoutes(app: App, context: ServerContext): Promise<void> {
   }
 }
 
-async function startBackgroundWork(app: App, context: ServerContext): Promise<void> {
+function startBackgroundWork(app: App, context: ServerContext): void {
   const jobHandlers = FEATURES.flatMap((feature) =>
     Object.entries(feature.createJobHandlers?.(context) ?? {}),
   );
   const periodicTasks = FEATURES.flatMap((feature) => feature.periodicTasks ?? []);
 
-  const jobRunner = await startJobRunner(Object.fromEntries(jobHandlers), context);
-  const stopPeriodicTasks = startPeriodicTasks(periodicTasks, context);
-  app.addHook('onClose', async () => {
-    await Promise.all([stopPeriodicTasks(), jobRunner.stop()]);
-  });
+  const jobRunnerTask = createJobRunnerTask(Object.fromEntries(jobHandlers));
+  const stopTasks = startPeriodicTasks([...periodicTasks, jobRunnerTask], context);
+  app.addHook('onClose', stopTasks);
 }
 
 /** Builds the server and starts its background work. The caller listens, and closes the pool. */
@@ -97,6 +95,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   await registerPlugins(app, context);
   await registerRoutes(app, context);
-  await startBackgroundWork(app, context);
+  startBackgroundWork(app, context);
   return { app, context };
 }

@@ -10,7 +10,7 @@ async function repeatTask(
   while (!signal.aborted) {
     try {
       await sleep(task.intervalMs, undefined, { signal });
-      await task.run(context);
+      await task.run(context, signal);
     } catch (error) {
       if (!signal.aborted)
         context.log.error({ err: error, task: task.name }, 'Periodic task failed');

@@ -21,7 +21,8 @@ export type App = FastifyInstance<
 export interface PeriodicTask {
   name: string;
   intervalMs: number;
-  run: (context: ServerContext) => Promise<void>;
+  /** `signal` aborts when the server closes. */
+  run: (context: ServerContext, signal: AbortSignal) => Promise<void>;
 }
 
 /** What one feature contributes to the server. Each route registrar gets its own Fastify scope. */
