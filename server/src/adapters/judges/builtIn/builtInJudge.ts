@@ -7,7 +7,7 @@ import type {
 import type { WorkerRequest } from './judgeWorker.ts';
 
 /** Stored with every grade. Increment the number when the weights change. */
-const MODEL_NAME = 'droplight-reasons-2';
+const MODEL_NAME = 'droplight-reasons-3';
 
 const WORKER_URL = new URL('./judgeWorker.js', import.meta.url);
 

@@ -1,5 +1,6 @@
 import type { JudgedReason, WrittenReason } from '../../../features/grading/reasoningJudge.ts';
 import { alignAnswer } from './alignment.ts';
+import { makesClaim } from './claimGuards.ts';
 import { createClassifier } from './classifier.ts';
 import { extractFeatures, type ReasonFeatures } from './extractFeatures.ts';
 import { createLexicon } from './lexicon.ts';
@@ -37,7 +38,7 @@ function findNearestMisconception(
 export function judgeReason(model: LoadedModel, reason: WrittenReason): JudgedReason {
   const parsed = model.parseReason(reason);
   const isSound =
-    parsed.answer.terms.length > 0 &&
+    makesClaim(parsed) &&
     parsed.references.length > 0 &&
     scoreReason(parsed, model.classifyReason(extractFeatures(parsed))) >= CREDIT_THRESHOLD;
   return { isSound, commonMistake: isSound ? null : findNearestMisconception(reason, parsed) };

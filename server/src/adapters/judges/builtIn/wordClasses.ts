@@ -58,6 +58,14 @@ export const INFERENCE_STEMS = createStemSet(
   'mean prove point rule clear confirm condemn eliminate suggest indicate tell implicate blame',
 );
 
+/** Diagnostic vocabulary that fits any test of any case. */
+export const GENERIC_STEMS =
+  createStemSet(`test check inspect measure look find found verify confirm
+  rule eliminate narrow down isolate prove show tell know mean help need move try think run step next
+  first start reading result specification limit range within normal good bad fine ok right wrong work
+  pass fail fault faulty cause problem issue symptom complaint concern culprit suspect part component
+  system thing something anything else possible possibility likely logical quick easy way`);
+
 export const ABSOLUTE_WORDS = createWordSet(`always never only every all any whole entire everything
   must guarantees definitely automatically exactly completely proves too also`);
 
