@@ -26,6 +26,16 @@ test('a started test has no keys', () => {
   expect(JSON.stringify(attempt)).not.toMatch(KEY_FIELD_PATTERN);
 });
 
+test("another learner's results add no keys to an open test with the same questions", async () => {
+  const otherLearner = await server.signUpLearner();
+  for (let testCount = 0; testCount < 2; testCount += 1) {
+    const { body } = await otherLearner.post('/attempts', { areaCode: 'A5', kind: 'full' });
+    await otherLearner.post(`/attempts/${body.id}/submit`, { answers: [] });
+  }
+  const resumed = await learner.post('/attempts', { areaCode: 'A5', kind: 'full' });
+  expect(resumed.body).toEqual(attempt);
+});
+
 test('a quit test has no keys', async () => {
   await learner.post(`/attempts/${attempt.id}/abandon`);
   const { body } = await learner.get(`/attempts/${attempt.id}`);

@@ -15,6 +15,7 @@ import { closeExpiredAttempts } from './expireAttempts.ts';
 import { getAttempt } from './getAttempt.ts';
 import { getTestSummary } from './getTestSummary.ts';
 import { saveAnswers } from './saveAnswers.ts';
+import { serializeAttempt } from './serializeAttempt.ts';
 import { startAttempt } from './startAttempt.ts';
 import { submitAttempt } from './submitAttempt.ts';
 
@@ -28,7 +29,10 @@ export const attemptsFeature: Feature = {
 
     app.post(
       '/attempts',
-      { schema: { body: startAttemptRequestSchema, response: { 200: attemptSchema } } },
+      {
+        serializerCompiler: () => serializeAttempt,
+        schema: { body: startAttemptRequestSchema, response: { 200: attemptSchema } },
+      },
       (request) => {
         const requester = {
           profileId: request.session.profileId,
@@ -62,6 +66,7 @@ export const attemptsFeature: Feature = {
     app.post(
       '/attempts/:id/submit',
       {
+        serializerCompiler: () => serializeAttempt,
         schema: {
           params: idParamsSchema,
           body: submitAttemptRequestSchema,
