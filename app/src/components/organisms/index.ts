@@ -1,4 +1,5 @@
 export { BottomSheet } from './BottomSheet';
+export { CardBack } from './CardBack';
 export { CrashGuard } from './CrashGuard';
 export { Dialog } from './Dialog';
 export { FigureView } from './figures/FigureView';

@@ -1,35 +1,15 @@
-import { AppText, Card, Divider, IconTile, Row } from '@droplight/app/src/components/atoms';
+import { AppText, Card } from '@droplight/app/src/components/atoms';
 import {
   AnswerChoices,
   AnswerExplanation,
+  CardBack,
   QuestionStem,
 } from '@droplight/app/src/components/organisms';
-import type { FlashcardDraft } from '@droplight/core/authoring/drafts';
 import { getAreaCode } from '@droplight/core/rules/areas';
 import type { ReactElement } from 'react';
 import { useFigureResolver } from '../figures/useFigureResolver';
 import { omitAnswerNote, type MultipleChoiceValues } from '../formValues';
 import { PhoneScreen } from '../PhoneScreen';
-
-type CardText = Pick<FlashcardDraft, 'focusArea' | 'concept' | 'cardExplanation'>;
-
-function ConceptCard({ card }: { card: CardText }): ReactElement {
-  const areaCode = getAreaCode(card.focusArea);
-  return (
-    <Card padding={20} gap={14}>
-      <Row gap={12}>
-        {card.focusArea !== '' && <IconTile icon={areaCode} tone={areaCode} size={40} />}
-        <AppText variant="screenTitle" isFlexible>
-          {card.concept || 'The concept'}
-        </AppText>
-      </Row>
-      <Divider />
-      <AppText variant="question" color="body">
-        {card.cardExplanation}
-      </AppText>
-    </Card>
-  );
-}
 
 export function MultipleChoicePreview({ values }: { values: MultipleChoiceValues }): ReactElement {
   const resolveFigure = useFigureResolver();
@@ -39,7 +19,15 @@ export function MultipleChoicePreview({ values }: { values: MultipleChoiceValues
 
   return (
     <PhoneScreen>
-      {values.kind === 'flashcard' && <ConceptCard card={values} />}
+      {values.kind === 'flashcard' && values.focusArea !== '' && (
+        <CardBack
+          card={{
+            areaCode: getAreaCode(values.focusArea),
+            concept: values.concept || 'The concept',
+            explanation: values.cardExplanation,
+          }}
+        />
+      )}
       <Card>
         {stem || figure ? (
           <QuestionStem question={{ stem, figure }} />

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Animated, Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { StudyCard } from '../../../../store/cards/selectStudyCards';
 import { createThemedStyles, RADII } from '../../../../theme';
+import { CardBack } from '../../../../components/organisms';
+import { useFocusArea } from '../../../../hooks/useAreas';
 import { useSpringValue } from '../hooks/useSpringValue';
-import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
 
 const CARD_HEIGHT = 500;
@@ -46,6 +47,7 @@ function createEntranceStyle(entrance: Animated.Value): AnimatedStyle {
 }
 
 export function FlipCard({ card, isFlipped, remainingCount, onFlip }: FlipCardProps): ReactElement {
+  const focusArea = useFocusArea(card.focusAreaId);
   const styles = useStyles();
   const minHeight = Math.min(CARD_HEIGHT, useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO);
   const flip = useSpringValue(isFlipped ? 1 : 0);
@@ -73,7 +75,7 @@ export function FlipCard({ card, isFlipped, remainingCount, onFlip }: FlipCardPr
             aria-hidden={!isFlipped}
             style={[isFlipped ? styles.filling : styles.hiddenFace, createFaceStyle(flip, 1)]}
           >
-            <CardBack card={card} />
+            <CardBack card={card} focusAreaName={focusArea?.name} />
           </Animated.View>
         </Pressable>
       </Animated.View>

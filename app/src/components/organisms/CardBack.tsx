@@ -1,13 +1,16 @@
 import type { Flashcard } from '@droplight/core/contract/flashcards';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, IconTile, Row } from '../../../../components/atoms';
-import { useFocusArea } from '../../../../hooks/useAreas';
-import { createThemedStyles, RADII } from '../../../../theme';
+import { AppText, Card, IconTile, Row } from '../atoms';
+import { createThemedStyles, RADII } from '../../theme';
 
-export function CardBack({ card }: { card: Flashcard }): ReactElement {
+interface CardBackProps {
+  card: Pick<Flashcard, 'areaCode' | 'concept' | 'explanation'>;
+  focusAreaName?: string;
+}
+
+export function CardBack({ card, focusAreaName }: CardBackProps): ReactElement {
   const styles = useStyles();
-  const focusArea = useFocusArea(card.focusAreaId);
   return (
     <Card padding={20} gap={14} style={styles.face}>
       <Row gap={12}>
@@ -21,7 +24,7 @@ export function CardBack({ card }: { card: Flashcard }): ReactElement {
         {card.explanation}
       </AppText>
       <AppText variant="label" style={styles.source}>
-        {focusArea && `${card.areaCode} · ${focusArea.name}`}
+        {focusAreaName ? `${card.areaCode} · ${focusAreaName}` : card.areaCode}
       </AppText>
     </Card>
   );
