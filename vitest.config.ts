@@ -11,6 +11,8 @@ export default defineConfig({
           name: 'server',
           include: ['{server,dev}/**/*.test.ts'],
           globalSetup: 'server/test/globalSetup.ts',
+          // Each file has its own server and database, so files can share imported modules.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

@@ -1,7 +1,9 @@
 import { SEARCH_TIMEOUT_MS, SEARCH_WIDENING_MS } from '@droplight/core/rules/matchmaking';
 import { SOCKET_CLOSE_CODES } from '@droplight/core/rules/matchProtocol';
+import { cancelMatch } from '@droplight/core/rules/matchState';
 import { HOUR_MS } from '@droplight/core/rules/time';
-import { loadActiveMatch } from '@droplight/server/features/matches/loadMatch';
+import { loadActiveMatch, loadMatch } from '@droplight/server/features/matches/loadMatch';
+import { saveMatchState } from '@droplight/server/features/matches/saveMatchState';
 import { hostMatch, joinMatch } from '@droplight/server/features/matches/enterMatch';
 import { completeRankedMatch } from '../../dev/seed/completeRankedMatch.ts';
 import { createLearner } from '../../dev/seed/createLearner.ts';
@@ -184,6 +186,25 @@ test.describe('from an empty hub', () => {
     await tapButton(page, 'Quit match');
     await expect(getText(page, 'You left the match.')).toBeVisible();
     await auditScreen(page, 'result-forfeit');
+  });
+
+  test('a match that the server cancels says so', async ({ page, stack }) => {
+    const game = await startFriendMatch(page, stack);
+    await openRound(stack, game, 0);
+    await getHeading(page, 'Question 1 of 10').waitFor();
+    await page.context().setOffline(true);
+    await page.getByRole('status').first().waitFor();
+    await expect(async () => {
+      const match = await loadMatch(stack.context, game.id);
+      expect(
+        await saveMatchState(stack.context, match, cancelMatch(match, 'server_fault')),
+      ).not.toBeNull();
+    }).toPass();
+
+    await page.context().setOffline(false);
+
+    await expect(getText(page, /cancel+ed/i).first()).toBeVisible();
+    await auditScreen(page, 'result-cancelled');
   });
 });
 
