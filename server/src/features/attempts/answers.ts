@@ -19,17 +19,21 @@ export function applyIncomingAnswers(
   const questionIds = new Set(questions.map(({ id }) => id));
   const cutoff = deadlineAt && isPastGracePeriod(deadlineAt, now) ? deadlineAt : now;
 
-  const accepted = incoming.flatMap((answer) => {
-    if (!questionIds.has(answer.questionId)) {
-      throw new ApiError(
-        400,
-        'unknown_question',
-        'An answer is for a question that is not in this test.',
-      );
-    }
-    const changedAt = clampTime(new Date(answer.changedAt ?? now), startedAt, now);
-    return changedAt <= cutoff ? [{ ...answer, changedAt: changedAt.toISOString() }] : [];
-  });
+  const accepted = incoming.flatMap(
+    ({ questionId, chosenIndex, flagged, changedAt: reportedAt }) => {
+      if (!questionIds.has(questionId)) {
+        throw new ApiError(
+          400,
+          'unknown_question',
+          'An answer is for a question that is not in this test.',
+        );
+      }
+      const changedAt = clampTime(new Date(reportedAt ?? now), startedAt, now);
+      return changedAt <= cutoff
+        ? [{ questionId, chosenIndex, flagged, changedAt: changedAt.toISOString() }]
+        : [];
+    },
+  );
   return mergeAnswers(attempt.answers, accepted);
 }
 

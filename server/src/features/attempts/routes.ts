@@ -9,13 +9,13 @@ import {
 import { emptyReplySchema, idParamsSchema } from '@droplight/core/contract/common';
 import { SECOND_MS } from '@droplight/core/rules/time';
 import type { Feature } from '../../http/feature.ts';
-import { getRequestTimeZone } from '../../http/timeZone.ts';
+import { getRequester } from '../../http/requester.ts';
 import { abandonAttempt } from './abandonAttempt.ts';
 import { closeExpiredAttempts } from './expireAttempts.ts';
 import { getAttempt } from './getAttempt.ts';
 import { getTestSummary } from './getTestSummary.ts';
 import { saveAnswers } from './saveAnswers.ts';
-import { serializeAttempt } from './serializeAttempt.ts';
+import { sendAttempt } from './sendAttempt.ts';
 import { startAttempt } from './startAttempt.ts';
 import { submitAttempt } from './submitAttempt.ts';
 
@@ -30,16 +30,10 @@ export const attemptsFeature: Feature = {
     app.post(
       '/attempts',
       {
-        serializerCompiler: () => serializeAttempt,
         schema: { body: startAttemptRequestSchema, response: { 200: attemptSchema } },
       },
-      (request) => {
-        const requester = {
-          profileId: request.session.profileId,
-          timeZone: getRequestTimeZone(request),
-        };
-        return startAttempt(context, requester, request.body);
-      },
+      async (request, reply) =>
+        sendAttempt(reply, await startAttempt(context, getRequester(request), request.body)),
     );
 
     app.get(
@@ -66,14 +60,14 @@ export const attemptsFeature: Feature = {
     app.post(
       '/attempts/:id/submit',
       {
-        serializerCompiler: () => serializeAttempt,
         schema: {
           params: idParamsSchema,
           body: submitAttemptRequestSchema,
           response: { 200: submittedAttemptSchema },
         },
       },
-      ({ session, params, body }) => submitAttempt(context, session.profileId, params.id, body),
+      async ({ session, params, body }, reply) =>
+        sendAttempt(reply, await submitAttempt(context, session.profileId, params.id, body)),
     );
 
     app.post(

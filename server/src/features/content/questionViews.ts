@@ -8,8 +8,22 @@ export function toQuestion({
   focusAreaId,
   content,
 }: Revision<'question'>): Question {
-  const { id: _key, focusArea: _focusAreaCode, topic: _topic, ...fields } = content;
-  return { id: itemId, revisionId, areaCode, focusAreaId, ...fields };
+  return {
+    id: itemId,
+    revisionId,
+    areaCode,
+    focusAreaId,
+    pool: content.pool,
+    format: content.format,
+    difficulty: content.difficulty,
+    stem: content.stem,
+    options: content.options,
+    figure: content.figure,
+    correctIndex: content.correctIndex,
+    explanation: content.explanation,
+    optionNotes: content.optionNotes,
+    takeaway: content.takeaway,
+  };
 }
 
 /** Lists the public fields explicitly, so that a field added to `Question` stays secret. */

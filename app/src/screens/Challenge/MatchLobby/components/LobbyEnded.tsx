@@ -7,7 +7,7 @@ import { getOpponent } from '../../matchOutcome';
 function describeEnd(match: Match): { title: string; message: string } {
   const opponentName = getOpponent(match).displayName;
   if (match.endReason !== 'expired')
-    return { title: 'Match canceled', message: 'It ended before the first question.' };
+    return { title: 'Match canceled', message: 'It ended before any question was scored.' };
   if (match.mode === 'ranked')
     return { title: 'No opponent right now', message: 'Nobody near your rating is searching.' };
   return {
