@@ -1,5 +1,6 @@
 import './configureZod';
 import './styles/index.css';
+import { SystemThemeProvider } from '@droplight/app/src/theme/SystemThemeProvider';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
@@ -15,7 +16,9 @@ followSystemTheme();
 createRoot(rootElement).render(
   <StrictMode>
     <QueryClientProvider client={adminQueryClient}>
-      <RouterProvider router={router} />
+      <SystemThemeProvider>
+        <RouterProvider router={router} />
+      </SystemThemeProvider>
     </QueryClientProvider>
   </StrictMode>,
 );

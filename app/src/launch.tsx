@@ -11,6 +11,7 @@ import type { AppServices } from './services/appServices';
 import { reachabilityChanged } from './store/connectionSlice';
 import { createAppStore } from './store/createAppStore';
 import { restoreSession } from './store/session/sessionThunks';
+import { SystemThemeProvider } from './theme/SystemThemeProvider';
 
 /** Builds the app on `services` and registers its root component. */
 export function launch(services: AppServices): void {
@@ -24,11 +25,13 @@ export function launch(services: AppServices): void {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ServicesContext value={services}>
             <Provider store={store}>
-              <CrashGuard>
-                <NoticeHost>
-                  <AppShell />
-                </NoticeHost>
-              </CrashGuard>
+              <SystemThemeProvider>
+                <CrashGuard>
+                  <NoticeHost>
+                    <AppShell />
+                  </NoticeHost>
+                </CrashGuard>
+              </SystemThemeProvider>
             </Provider>
           </ServicesContext>
         </SafeAreaProvider>

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type ColorName, type ThemeColors } from './colors';
 import { DARK_SHADOWS, LIGHT_SHADOWS, type ThemeShadows } from './shadows';
 import { DARK_TONES, LIGHT_TONES, type Tone, type ToneName } from './tones';
@@ -38,8 +39,10 @@ export const DARK_THEME: AppTheme = {
   shadows: DARK_SHADOWS,
 };
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useAppTheme(): AppTheme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 function isToneName(name: InkName): name is ToneName {
