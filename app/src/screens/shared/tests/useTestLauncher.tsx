@@ -8,7 +8,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { toRequestError } from '../../../services/requestError';
 import { useGetTestSummaryQuery } from '../../../store/api/testsApi';
-import { selectOpenTests } from '../../../store/attempts/selectOpenTests';
+import { selectOpenTests, type OpenTest } from '../../../store/attempts/selectOpenTests';
 import { resumeTest, startPracticeTest } from '../../../store/attempts/startThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { AppThunk } from '../../../store/types';
@@ -22,6 +22,7 @@ export interface TestLauncher {
   startPractice: (areaCode: AreaCode, target: AttemptTarget | null) => void;
   /** Resumes the area's open full test, asks to confirm a new one, or opens the Paywall. */
   requestFullTest: (areaCode: AreaCode) => void;
+  isFullTestLocked: (areaCode: AreaCode) => boolean;
   resumeAttempt: (attemptId: string) => void;
   /** Render it if you call `requestFullTest`. */
   dialog: ReactElement | null;
@@ -67,19 +68,30 @@ export function useTestLauncher(navigationMode: 'navigate' | 'replace' = 'naviga
     }
   });
 
+  function findOpenFullTest(areaCode: AreaCode): OpenTest | undefined {
+    return openTests.find((test) => test.kind === 'full' && test.areaCode === areaCode);
+  }
+
+  function getFreeTestsUsed(areaCode: AreaCode): number {
+    return summary?.areas.find((area) => area.areaCode === areaCode)?.freeTestsUsed ?? 0;
+  }
+
+  function isFullTestLocked(areaCode: AreaCode): boolean {
+    return !findOpenFullTest(areaCode) && !canStartFullTest(plan, getFreeTestsUsed(areaCode));
+  }
+
   function requestFullTest(areaCode: AreaCode): void {
-    const openTest = openTests.find((test) => test.kind === 'full' && test.areaCode === areaCode);
-    const freeTestsUsed =
-      summary?.areas.find((area) => area.areaCode === areaCode)?.freeTestsUsed ?? 0;
+    const openTest = findOpenFullTest(areaCode);
     if (openTest) launch.run(resumeTest(openTest.id));
-    else if (canStartFullTest(plan, freeTestsUsed)) setConfirmation({ areaCode, freeTestsUsed });
-    else openPaywall();
+    else if (isFullTestLocked(areaCode)) openPaywall();
+    else setConfirmation({ areaCode, freeTestsUsed: getFreeTestsUsed(areaCode) });
   }
 
   return {
     startPractice: (areaCode, target) => launch.run(startPracticeTest(areaCode, target)),
     resumeAttempt: (attemptId) => launch.run(resumeTest(attemptId)),
     requestFullTest,
+    isFullTestLocked,
     dialog: confirmation && (
       <FullTestDialog
         {...confirmation}

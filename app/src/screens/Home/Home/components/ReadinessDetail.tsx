@@ -3,7 +3,14 @@ import { calculatePercent } from '@droplight/core/rules/marking';
 import { calculateCardPoints, CARD_WEIGHT_PCT } from '@droplight/core/rules/readiness';
 import { formatCount } from '@droplight/core/rules/text';
 import type { ReactElement } from 'react';
-import { AppText, Button, Column, Row, ScoreRing } from '../../../../components/atoms';
+import {
+  AppText,
+  Button,
+  Column,
+  Row,
+  ScoreRing,
+  type ButtonProps,
+} from '../../../../components/atoms';
 import { LabeledBar } from '../../../../components/molecules';
 import { formatPercent } from '../../../../formatting/percent';
 import { useArea } from '../../../../hooks/useAreas';
@@ -25,10 +32,14 @@ export function ReadinessDetail({ area }: { area: AreaProgress }): ReactElement 
   const navigation = useStackNavigation();
   const launcher = useTestLauncher();
   const areaName = useArea(areaCode)?.name;
-  const testAction =
+  const testAction: ButtonProps =
     area.scores.length === 0
       ? { label: 'Warm up', onPress: () => launcher.startPractice(areaCode, null) }
-      : { label: 'Full test', onPress: () => launcher.requestFullTest(areaCode) };
+      : {
+          label: 'Full test',
+          icon: launcher.isFullTestLocked(areaCode) ? 'lock' : undefined,
+          onPress: () => launcher.requestFullTest(areaCode),
+        };
 
   return (
     <Column gap={12}>

@@ -17,6 +17,7 @@ export function ResultActions({ attempt }: { attempt: SubmittedAttempt }): React
     : answers.some(({ correct }) => !correct);
   const canRetake = target?.type !== 'missed' || hasMisses;
   const offersFullTest = kind === 'warmup' || !canRetake;
+  const isLocked = launcher.isFullTestLocked(areaCode);
 
   function handleRetake(): void {
     if (kind === 'full') launcher.requestFullTest(areaCode);
@@ -36,7 +37,8 @@ export function ResultActions({ attempt }: { attempt: SubmittedAttempt }): React
           )}
           {offersFullTest && (
             <Button
-              label="Start full test"
+              label={isLocked ? 'Full test' : 'Start full test'}
+              icon={isLocked ? 'lock' : undefined}
               variant={hasMisses ? 'neutral' : 'primary'}
               style={styles.action}
               onPress={() => launcher.requestFullTest(areaCode)}
@@ -56,7 +58,7 @@ export function ResultActions({ attempt }: { attempt: SubmittedAttempt }): React
           <Button
             label="Retake"
             variant="neutral"
-            icon="refresh"
+            icon={attempt.kind === 'full' && isLocked ? 'lock' : 'refresh'}
             style={styles.action}
             onPress={handleRetake}
           />
