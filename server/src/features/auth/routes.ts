@@ -14,14 +14,13 @@ import { sendEmailCode, signInWithCode } from './emailCodes.ts';
 import { setPassword, signInWithPassword } from './passwords.ts';
 import { deleteExpiredAuthRows, deleteSession } from './queries.ts';
 import { refreshSession } from './sessions.ts';
+import { SIGN_IN_ROUTE_CONFIG } from './signInRouteConfig.ts';
 
 const ID_PREFIX_LENGTH = 24;
 
-// Per route and client address: a class of 40 behind one address gets 5 tries each per minute.
-const config = { rateLimit: { max: 200 } };
-
 export const authFeature: Feature = {
   registerPublicRoutes(app, context) {
+    const config = SIGN_IN_ROUTE_CONFIG;
     const response = { 200: tokenPairSchema };
 
     app.post(

@@ -1,6 +1,7 @@
 import type { Area } from '@droplight/core/contract/areas';
 import type { AreaCode } from '@droplight/core/rules/areas';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { acquireKeyLock } from '../../database/acquireKeyLock.ts';
 import type { Database } from '../../database/client.ts';
 import { defineStatement } from '../../database/statement.ts';
 import { areas, contentItems, contentRevisions } from './tables.ts';
@@ -64,7 +65,7 @@ export function listActiveRevisions(db: Database, areaCode: AreaCode): Promise<R
 
 /** Serializes content writes until the transaction ends. Take it before reading what you change. */
 export async function lockContent(tx: Database): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('droplight.content'))`);
+  await acquireKeyLock(tx, { key: 'content' });
 }
 
 export async function bumpContentVersions(tx: Database, areaCodes: AreaCode[]): Promise<void> {

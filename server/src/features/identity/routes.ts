@@ -6,6 +6,7 @@ import {
 } from '@droplight/core/contract/identity';
 import { MINUTE_MS } from '@droplight/core/rules/time';
 import type { Feature } from '../../http/feature.ts';
+import { SIGN_IN_ROUTE_CONFIG } from '../auth/signInRouteConfig.ts';
 import { APPLE_REVOCATION_JOB, revokeAppleGrant } from './appleRevocation.ts';
 import type { AppleGrant } from './providers.ts';
 import { deleteExpiredNonces } from './queries.ts';
@@ -15,11 +16,9 @@ import {
   startAppleSignIn,
 } from './signInWithProvider.ts';
 
-// The same limit per route and client address as on the email sign-in routes.
-const config = { rateLimit: { max: 200 } };
-
 export const identityFeature: Feature = {
   registerPublicRoutes(app, context) {
+    const config = SIGN_IN_ROUTE_CONFIG;
     const response = { 200: tokenPairSchema };
 
     app.post('/auth/apple/nonce', { config, schema: { response: { 200: appleNonceSchema } } }, () =>

@@ -1,3 +1,5 @@
+import { acquireKeyLock } from '../../database/acquireKeyLock.ts';
+import type { Database } from '../../database/client.ts';
 import { defineStatement } from '../../database/statement.ts';
 import type { MatchRow } from './matchRecord.ts';
 
@@ -11,10 +13,12 @@ export const insertRating = defineStatement<{ profileId: string }>(
 );
 
 /** Serializes one learner's requests to enter a match, until the transaction ends. */
-export const lockLearner = defineStatement<{ profileId: string }>(
-  'lock_match_learner',
-  `select pg_advisory_xact_lock(hashtextextended('match:' || $profileId, 0))`,
-);
+export async function lockLearner(
+  tx: Database,
+  { profileId }: { profileId: string },
+): Promise<void> {
+  await acquireKeyLock(tx, { key: `match:${profileId}` });
+}
 
 /** A transaction that writes several matches locks them first, in id order, to avoid deadlock. */
 export const lockMatches = defineStatement<{ ids: string[] }>(
