@@ -33,6 +33,7 @@ export function TestPickerScreen(): ReactElement {
             <AreaCard
               key={summary.areaCode}
               summary={summary}
+              isFullTestLocked={launcher.isFullTestLocked(summary.areaCode)}
               onWarmup={() => launcher.startPractice(summary.areaCode, null)}
               onFullTest={() => launcher.requestFullTest(summary.areaCode)}
               onTargeted={() => setSheetAreaCode(summary.areaCode)}

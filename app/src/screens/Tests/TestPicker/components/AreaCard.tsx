@@ -1,5 +1,4 @@
 import type { AreaTestSummary } from '@droplight/core/contract/attempts';
-import { canStartFullTest } from '@droplight/core/rules/allowances';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Row, Touchable } from '../../../../components/atoms';
@@ -9,6 +8,7 @@ import { AreaOverview } from './AreaOverview';
 
 interface AreaCardProps {
   summary: AreaTestSummary;
+  isFullTestLocked: boolean;
   onWarmup: () => void;
   onFullTest: () => void;
   onTargeted: () => void;
@@ -16,11 +16,12 @@ interface AreaCardProps {
 
 export function AreaCard({
   summary,
+  isFullTestLocked,
   onWarmup,
   onFullTest,
   onTargeted,
 }: AreaCardProps): ReactElement {
-  const { areaCode, freeTestsUsed, openFullTest } = summary;
+  const { areaCode } = summary;
   const plan = usePlan();
   const { missedCount, savedCount } = useGetQuestionHistoryQuery(areaCode, {
     selectFromResult: ({ data }) => ({
@@ -29,7 +30,6 @@ export function AreaCard({
     }),
   });
   const hasScore = summary.bestWarmupScorePct !== null || summary.bestFullScorePct !== null;
-  const isFullTestLocked = !openFullTest && !canStartFullTest(plan, freeTestsUsed);
 
   return (
     <Card padding={0} gap={0}>
